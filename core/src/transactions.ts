@@ -1,0 +1,13 @@
+export const DIRECTIONS = ['debit', 'credit'] as const;
+export type Direction = (typeof DIRECTIONS)[number];
+
+export const CATEGORIES = ['retail', 'cash_withdrawal', 'jewellery', 'fee', 'payment', 'emi'] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+/**
+ * Spending is the debits in these categories less their refunds. A converted purchase counts once, when it was made:
+ * the credit that takes it off the bill and its instalments are all `emi`.
+ */
+export const SPENDING_CATEGORIES = ['retail', 'cash_withdrawal', 'jewellery'] as const satisfies Category[];
+
+export const SEARCH_MAX_LENGTH = 80;
