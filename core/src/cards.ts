@@ -34,7 +34,7 @@ export type CardStatus = (typeof CARD_STATUSES)[number];
 export const BLOCK_SOURCES = ['holder', 'bank', 'issue'] as const;
 export type BlockSource = (typeof BLOCK_SOURCES)[number];
 
-/** `urgent_block` is "No phone? Block this card now". Only the bank lifts it, so it is worth setting over the holder's own block too. */
+/** A blocked card can be blocked again: that defeats an Unblock still on its way, or hands the block to the bank. */
 const STATUSES_ALLOWING = {
   pay: ['active', 'blocked', 'hotlisted', 'closed'],
   statements: ['active', 'blocked', 'hotlisted', 'closed'],
@@ -44,8 +44,7 @@ const STATUSES_ALLOWING = {
   pin_change: ['active', 'blocked'],
   controls: ['active', 'blocked'],
   hotlist: ['active', 'blocked'],
-  urgent_block: ['active', 'blocked'],
-  block: ['active'],
+  block: ['active', 'blocked'],
   unblock: ['blocked'],
 } satisfies Record<string, CardStatus[]>;
 

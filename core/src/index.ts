@@ -1,3 +1,4 @@
+export * from './brand';
 export * from './cards';
 export * from './controls';
 export * from './credentials';

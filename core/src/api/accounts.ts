@@ -6,7 +6,7 @@ import type {RouteTable} from './route';
 
 const contacts = z.object({mobileMasked: z.string(), emailMasked: z.string()});
 
-const profile = contacts.extend({userId: id, userName: z.string(), name: z.string(), remindersOn: z.boolean()});
+const profile = contacts.extend({userId: id, userName: z.string(), name: z.string(), remindersOn: z.boolean()}).meta({id: 'Profile'});
 export type Profile = z.infer<typeof profile>;
 
 const sessionLife = z.object({expiresInSeconds: count});
@@ -72,8 +72,7 @@ export const accountRoutes = {
     reply: nothing,
   },
 
-  'GET /auth/session': {summary: 'How long the session has left. Like every GET, this is not activity', reply: sessionLife},
-  'POST /auth/activity': {summary: 'Report that the cardholder is still there', reply: sessionLife},
+  'POST /auth/activity': {summary: 'Report that the cardholder is still there. Every POST is activity, and no GET is', reply: sessionLife},
   'POST /auth/logout': {summary: 'End this session', reply: nothing},
   'POST /auth/password': {
     summary: 'Change the password and end all other sessions',

@@ -26,7 +26,7 @@ export const planFigures = z.object({
 });
 export type PlanFigures = z.infer<typeof planFigures>;
 
-const emiPlan = planFigures.extend({confirming: z.boolean().describe('Whether the bank took it is not yet known')});
+const emiPlan = planFigures.extend({confirming: z.boolean().describe('Whether the bank took it is not yet known')}).meta({id: 'EmiPlan'});
 export type EmiPlan = z.infer<typeof emiPlan>;
 
 const emiQuote = z.object({

@@ -56,9 +56,9 @@ export const lastFour = z.string().regex(/^\d{4}$/);
 export const tenure = z.literal(TENURES);
 
 export const nothing = z.object({});
-export const charge = z.object({fee: paise, gst: paise});
+export const charge = z.object({fee: paise, gst: paise}).meta({id: 'Charge'});
 export const creditTerms = z.object({monthlyInterestPercent: percent, gstPercent: percent, minimumDuePercent: percent, minimumDueFloor: paise});
-export const controls = z.record(z.enum(REGIONS), z.record(z.enum(CHANNELS), z.object({on: z.boolean(), limit: paise})));
+export const controls = z.record(z.enum(REGIONS), z.record(z.enum(CHANNELS), z.object({on: z.boolean(), limit: paise}))).meta({id: 'Controls'});
 
 /** Every card read takes this. Without a `cardId` it is about the newest usable card. */
 export const cardChoice = z.object({cardId: outsideId.optional()});
@@ -68,12 +68,14 @@ export const command = z.object({cardId: outsideId, idempotencyKey: id});
 
 export const errorCode = z.enum(Object.keys(ERRORS) as ErrorCode[]);
 
-export const apiError = z.object({
-  code: errorCode,
-  message: z.string(),
-  details: z
-    .object({field: z.string(), problem: z.string(), retryAfterSeconds: count, triesLeft: count, paymentId: id, reason: z.string()})
-    .partial()
-    .optional(),
-});
+export const apiError = z
+  .object({
+    code: errorCode,
+    message: z.string(),
+    details: z
+      .object({field: z.string(), problem: z.string(), retryAfterSeconds: count, triesLeft: count, paymentId: id, reason: z.string()})
+      .partial()
+      .optional(),
+  })
+  .meta({id: 'ApiError'});
 export type ApiError = z.infer<typeof apiError>;

@@ -9,22 +9,24 @@ const method = z.enum(PAYMENT_METHODS);
 export const payerBank = z.object({code: outsideId, name: text(100)});
 export type PayerBank = z.infer<typeof payerBank>;
 
-export const payment = z.object({
-  id,
-  cardId: outsideId,
-  lastFour,
-  amount: paise,
-  charge,
-  method,
-  bankCode: outsideId.nullable(),
-  reference: z.string(),
-  gatewayRef: outsideId.nullable(),
-  status: z.enum(PAYMENT_STATUSES),
-  credited: z.boolean().describe('The card system has applied it to the dues'),
-  ageSeconds: count,
-  createdAt: instant,
-  settledAt: instant.nullable(),
-});
+export const payment = z
+  .object({
+    id,
+    cardId: outsideId,
+    lastFour,
+    amount: paise,
+    charge,
+    method,
+    bankCode: outsideId.nullable(),
+    reference: z.string(),
+    gatewayRef: outsideId.nullable(),
+    status: z.enum(PAYMENT_STATUSES),
+    credited: z.boolean().describe('The card system has applied it to the dues'),
+    ageSeconds: count,
+    createdAt: instant,
+    settledAt: instant.nullable(),
+  })
+  .meta({id: 'Payment'});
 export type Payment = z.infer<typeof payment>;
 
 const checkout = z.object({

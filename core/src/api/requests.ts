@@ -16,24 +16,26 @@ import type {RouteTable} from './route';
 export const requestStep = z.object({status: z.enum(REQUEST_STATUSES), at: instant, note: text(500).nullable()});
 export type RequestStep = z.infer<typeof requestStep>;
 
-const serviceRequest = z.object({
-  id,
-  cardId: outsideId,
-  lastFour,
-  type: z.enum(REQUEST_TYPES),
-  reason: z.enum([...HOTLIST_REASONS, ...REPLACEMENT_REASONS, ...DISPUTE_REASONS, 'no_phone']).nullable(),
-  disputed: z.object({txnId: outsideId, merchant: z.string(), amount: paise, note: z.string().nullable()}).nullable(),
-  charge,
-  status: z.enum(REQUEST_STATUSES),
-  confirming: z.boolean().describe('Whether the bank took it is not yet known'),
-  rejection: z.object({code: errorCode, note: z.string().nullable()}).nullable(),
-  reference: z.string(),
-  promisedBy: date.nullable(),
-  late: z.boolean().describe('Still open after the promised date'),
-  timeline: z.array(requestStep).describe('Oldest first'),
-  createdAt: instant,
-  updatedAt: instant,
-});
+const serviceRequest = z
+  .object({
+    id,
+    cardId: outsideId,
+    lastFour,
+    type: z.enum(REQUEST_TYPES),
+    reason: z.enum([...HOTLIST_REASONS, ...REPLACEMENT_REASONS, ...DISPUTE_REASONS, 'no_phone']).nullable(),
+    disputed: z.object({txnId: outsideId, merchant: z.string(), amount: paise, note: z.string().nullable()}).nullable(),
+    charge,
+    status: z.enum(REQUEST_STATUSES),
+    confirming: z.boolean().describe('Whether the bank took it is not yet known'),
+    rejection: z.object({code: errorCode, note: z.string().nullable()}).nullable(),
+    reference: z.string(),
+    promisedBy: date.nullable(),
+    late: z.boolean().describe('Still open after the promised date'),
+    timeline: z.array(requestStep).describe('Oldest first'),
+    createdAt: instant,
+    updatedAt: instant,
+  })
+  .meta({id: 'ServiceRequest'});
 export type ServiceRequest = z.infer<typeof serviceRequest>;
 
 export const versionedControls = z.object({controls, version: count});

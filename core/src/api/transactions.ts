@@ -19,7 +19,7 @@ export const posting = z.object({
 });
 export type Posting = z.infer<typeof posting>;
 
-export const transaction = posting.extend({billed: z.boolean(), emiEligible: z.boolean()});
+export const transaction = posting.extend({billed: z.boolean(), emiEligible: z.boolean()}).meta({id: 'Transaction'});
 export type Transaction = z.infer<typeof transaction>;
 
 const transactionDetail = transaction.extend({
@@ -36,7 +36,7 @@ const freshness = z.object({
   bankResponding: z.boolean(),
 });
 
-const page = freshness.extend({transactions: z.array(transaction), nextCursor: z.string().nullable()});
+const page = freshness.extend({transactions: z.array(transaction), nextCursor: z.string().nullable()}).meta({id: 'TransactionPage'});
 export type TransactionPage = z.infer<typeof page>;
 
 const paging = cardChoice.extend({limit: z.coerce.number<number>().int().min(1).max(100).default(50), cursor: text(200).optional()});

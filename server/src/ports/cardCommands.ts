@@ -47,12 +47,14 @@ const refusal = z.enum([
 ]);
 export type CommandRefusal = z.infer<typeof refusal>;
 
-export const commandRecord = z.object({
-  commandId: id,
-  version: count.describe('Rises with each change of this record'),
-  status: z.enum(REQUEST_STATUSES),
-  rejection: z.object({code: refusal, note: text(500).nullable()}).nullable(),
-  promisedBy: date.nullable(),
-  timeline: z.array(requestStep).min(1),
-});
+export const commandRecord = z
+  .object({
+    commandId: id,
+    version: count.describe('Rises with each change of this record'),
+    status: z.enum(REQUEST_STATUSES),
+    rejection: z.object({code: refusal, note: text(500).nullable()}).nullable(),
+    promisedBy: date.nullable(),
+    timeline: z.array(requestStep).min(1),
+  })
+  .meta({id: 'CommandRecord'});
 export type CommandRecord = z.infer<typeof commandRecord>;

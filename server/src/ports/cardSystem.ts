@@ -20,11 +20,13 @@ export type Holder = z.infer<typeof holder>;
 const issuedCard = card.extend({isCorporate: z.boolean(), statusVersion: count, issuedAt: instant});
 export type IssuedCard = z.infer<typeof issuedCard>;
 
-const cardAccount = accountFigures.extend({
-  accountId: outsideId,
-  version: count.describe('Rises whenever a figure or a card here changes'),
-  cards: z.array(issuedCard).min(1),
-});
+const cardAccount = accountFigures
+  .extend({
+    accountId: outsideId,
+    version: count.describe('Rises whenever a figure or a card here changes'),
+    cards: z.array(issuedCard).min(1),
+  })
+  .meta({id: 'CardAccount'});
 export type CardAccount = z.infer<typeof cardAccount>;
 
 const dueAccount = z.object({
@@ -81,11 +83,15 @@ export const cardSystemOperations = {
     ]),
   },
   getPinKey: {
-    summary: 'The public JWK that PINs are sealed for, with ECDH-ES and A256GCM',
+    summary: 'The public JWK that PINs are sealed for, with RSA-OAEP-256 and A256GCM',
     input: nothing,
-    output: z.object({kty: z.literal('EC'), crv: z.literal('P-256'), kid: outsideId, x: z.base64url(), y: z.base64url()}),
+    output: z.object({kty: z.literal('RSA'), kid: outsideId, n: z.base64url(), e: z.base64url()}),
   },
-  sendCommand: {summary: 'Carry out a command once. The same commandId again returns its record', input: cardCommand, output: commandRecord},
+  sendCommand: {
+    summary: 'Carry out a command once. The same commandId again returns its record',
+    input: cardCommand,
+    output: z.object({record: commandRecord, account: cardAccount.describe('As it stands afterwards')}),
+  },
   findCommands: {
     summary: 'The present records of these commands. One that is missing after its deadline will never be carried out',
     input: oneAccount.extend({commandIds: z.array(id).max(PAGE_LIMIT)}),

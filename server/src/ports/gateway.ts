@@ -12,12 +12,14 @@ const oneOrder = z.object({reference: outsideId.max(40)});
 const webAddress = z.url({protocol: /^https?$/});
 
 /** Also the body of a webhook. Success is final; `failed`, `expired` and `cancelled` can still turn to success for five days. */
-export const gatewayOrder = oneOrder.extend({
-  gatewayRef: outsideId,
-  amount: paise,
-  status: z.enum(['created', 'pending', 'success', 'failed', 'expired', 'cancelled']),
-  capturedAt: instant.nullable(),
-});
+export const gatewayOrder = oneOrder
+  .extend({
+    gatewayRef: outsideId,
+    amount: paise,
+    status: z.enum(['created', 'pending', 'success', 'failed', 'expired', 'cancelled']),
+    capturedAt: instant.nullable(),
+  })
+  .meta({id: 'Order'});
 export type GatewayOrder = z.infer<typeof gatewayOrder>;
 
 const orderIfAny = z.object({order: gatewayOrder.nullable()});

@@ -1,0 +1,66 @@
+import {randomUUID} from 'node:crypto';
+
+import {startChallenge} from '../codes/sendCode';
+import {withCode} from '../codes/withCode';
+import {transaction} from '../database/connection';
+import {preparedInsert} from '../database/prepared';
+import type {Handler} from '../http/handlers';
+import {notify} from '../notices/notify';
+import {audit} from '../operations/audit';
+import {spend, spendForAddress} from '../operations/budgets';
+import {Refusal} from '../refusal';
+import {takeOverDevice} from './devices';
+import {hashPassword} from './passwords';
+import {openSession} from './sessions';
+import {type User, users} from './tables';
+import {holderOfTicket, issueTicket, spendTicket} from './tickets';
+import {findUserOf, maskedContacts} from './users';
+import {ACCOUNT_NOTICES} from './wording';
+
+const insertUser = preparedInsert(users);
+
+export const verifyCard: Handler<'POST /register/verify-card'> = async (deps, visitor, details) => {
+  await spendForAddress(deps, visitor);
+  await spend(deps, 'card_number', details.cardNumber);
+  const {match} = await deps.cardSystem.findCard(details);
+  if (!match) throw new Refusal('card_mismatch');
+  if (match.isCorporate) throw new Refusal('corporate_card');
+  if (match.status !== 'active') throw new Refusal('card_not_active');
+
+  const {cardholderId} = match;
+  const {mobileMasked, emailMasked} = maskedContacts(await deps.cardSystem.getHolder({cardholderId}));
+  if (!mobileMasked || !emailMasked) throw new Refusal('contact_missing');
+  const challenge = await startChallenge(deps, {cardholderId, payer: cardholderId, binding: {purpose: 'register'}, action: 'register your card'});
+  return {...challenge, mobileMasked, emailMasked};
+};
+
+export const checkRegistrationCode: Handler<'POST /register/otp'> = (deps, _, confirmation) =>
+  withCode(deps, confirmation, {purpose: 'register'}, async (tx, owner) => {
+    if (await findUserOf(tx, owner)) throw new Refusal('already_registered');
+    return issueTicket(tx, 'register', owner);
+  });
+
+export const completeRegistration: Handler<'POST /register/complete'> = async (deps, {address}, {ticket, userName, password, deviceId}) => {
+  const owner = await holderOfTicket(deps.db, 'register', ticket);
+  await spend(deps, 'user_names', owner.cardholderId);
+  const [holder, passwordHash] = await Promise.all([deps.cardSystem.getHolder(owner), hashPassword(password)]);
+  const user: User = {
+    id: randomUUID(),
+    userName,
+    passwordHash,
+    passwordVersion: 1,
+    remindersOn: true,
+    createdAt: new Date(),
+    ...owner,
+    ...maskedContacts(holder),
+  };
+
+  return transaction(deps.db, async tx => {
+    await spendTicket(tx, 'register', ticket);
+    if (!(await insertUser(tx, user))) throw new Refusal((await findUserOf(tx, owner)) ? 'already_registered' : 'user_name_taken');
+    await takeOverDevice(tx, user, deviceId);
+    await audit(tx, 'registered', {...owner, address});
+    await notify(tx, owner, ACCOUNT_NOTICES.registered);
+    return openSession(tx, user);
+  });
+};

@@ -1,0 +1,49 @@
+import {maskEmail, maskMobile} from '@saakh/core';
+import type {Profile} from '@saakh/core/api';
+import {eq} from 'drizzle-orm';
+
+import type {Queryable} from '../database/connection';
+import {arg, prepared} from '../database/prepared';
+import type {Owner} from '../deps';
+import type {Holder} from '../ports/cardSystem';
+import {Refusal} from '../refusal';
+import {type User, users} from './tables';
+
+const byName = prepared('user_by_name', db =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.userName, arg('userName'))),
+);
+const byHolder = prepared('user_by_holder', db =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.cardholderId, arg('cardholderId'))),
+);
+
+export const findUserNamed = async (db: Queryable, userName: string): Promise<User | undefined> => (await byName(db, {userName}))[0];
+
+export const findUserOf = async (db: Queryable, {cardholderId}: Owner): Promise<User | undefined> => (await byHolder(db, {cardholderId}))[0];
+
+export const userOf = async (db: Queryable, owner: Owner): Promise<User> => {
+  const user = await findUserOf(db, owner);
+  if (!user) throw new Refusal('session_ended');
+  return user;
+};
+
+/** All that is stored of a holder's contacts. */
+export const maskedContacts = ({name, mobile, email}: Holder): Pick<User, 'name' | 'mobileMasked' | 'emailMasked'> => ({
+  name,
+  mobileMasked: mobile ? maskMobile(mobile) : '',
+  emailMasked: email ? maskEmail(email) : '',
+});
+
+export const profileOf = ({id, userName, name, mobileMasked, emailMasked, remindersOn}: User): Profile => ({
+  userId: id,
+  userName,
+  name,
+  mobileMasked,
+  emailMasked,
+  remindersOn,
+});

@@ -1,0 +1,14 @@
+import {createTransport} from 'nodemailer';
+
+import type {Mail} from '../ports/mail';
+
+const TIMEOUT_MS = 10_000;
+
+export const smtpConnector = (url: string, from: {name: string; address: string}): Mail => {
+  const transport = createTransport({url, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS});
+  return {
+    send: async letter => {
+      await transport.sendMail({...letter, from});
+    },
+  };
+};

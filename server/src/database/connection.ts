@@ -1,0 +1,43 @@
+import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type {Logger} from 'pino';
+
+import {describeError} from '../operations/log';
+
+/** The pool, or the one connection of a transaction. */
+export type Queryable = NodePgDatabase;
+
+export type Database = Queryable & {$client: pg.Pool};
+
+const casing = 'snake_case';
+
+export const openPool = (url: string, size: number, log: Logger): pg.Pool => {
+  const pool = new pg.Pool({connectionString: url, max: size, connectionTimeoutMillis: 5000, keepAlive: true, application_name: 'saakh'});
+  // Unheard, either event would end the process. The query in flight fails by itself, and the pool replaces the connection.
+  pool.on('error', () => undefined);
+  pool.on('connect', client => client.on('error', error => log.warn({error: describeError(error)}, 'database connection lost')));
+  return pool;
+};
+
+export const openDatabase = (url: string, size: number, log: Logger): Database => drizzle(openPool(url, size, log), {casing});
+
+const connections = new WeakMap<pg.PoolClient, Queryable>();
+
+/** `work` gets a Drizzle instance that lasts as long as its connection, so that statements prepared on it are built once. */
+export const transaction = async <Result>(db: Database, work: (tx: Queryable) => Promise<Result>): Promise<Result> => {
+  const client = await db.$client.connect();
+  const connection = connections.get(client) ?? drizzle(client, {casing});
+  connections.set(client, connection);
+  try {
+    return await connection.transaction(() => work(connection));
+  } finally {
+    client.release();
+  }
+};
+
+/** A lost or refused connection, a deadlock or a full pool: nothing that the request did wrong. */
+export const isDatabaseTrouble = (error: unknown): boolean =>
+  error instanceof Error &&
+  (/^(08|40|53|57|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH)/.test('code' in error ? String(error.code) : '') ||
+    /^(Connection terminated|timeout exceeded|Client (has encountered|was closed))/.test(error.message) ||
+    isDatabaseTrouble(error.cause));

@@ -1,0 +1,55 @@
+import {Logger, run, type Runner, type RunnerOptions, type Task} from 'graphile-worker';
+import type pg from 'pg';
+
+import {sweepCommands} from '../commands/readBack';
+import type {Deps} from '../deps';
+import {sendNotice} from '../notices/notify';
+import {sendReminders} from '../notices/sendReminders';
+import {cleanUp} from '../operations/cleanUp';
+import {describeError} from '../operations/log';
+import {creditPayment} from '../payments/creditPayment';
+import {sweepPayments} from '../payments/sweepPayments';
+import {guardPorts} from '../ports/guardPorts';
+import {syncHistory} from '../transactions/sync';
+
+/** In UTC. The reminder job itself keeps to India's daytime. A sweep that fails is not retried, as the next is never far off. */
+const CRONTAB = `
+* * * * * sweepPayments ?max=1&jobKey=sweepPayments
+* * * * * sweepCommands ?max=1&jobKey=sweepCommands
+*/30 * * * * sendReminders ?max=1&jobKey=sendReminders
+*/10 * * * * cleanUp ?max=1&jobKey=cleanUp
+`;
+
+const JOBS_AT_ONCE = 10;
+
+export const workerOptions = (deps: Deps, pgPool: pg.Pool): RunnerOptions => {
+  const task =
+    (work: (payload: never) => Promise<void>): Task =>
+    (payload, {job}) =>
+      work(payload as never).catch((error: unknown) => {
+        const described = describeError(error);
+        deps.log.warn({job: job.task_identifier, attempt: job.attempts, error: described}, 'job failed');
+        // The queue stores the message, and the original's may hold anything.
+        throw new Error(described.code ?? described.kind);
+      });
+
+  return {
+    pgPool,
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message, meta) => {
+      if (level === 'error' && !meta?.job) deps.log.warn({worker: message.split('\n')[0]}, 'job queue trouble');
+    }),
+    taskList: {
+      creditPayment: task(payload => creditPayment(guardPorts(deps), payload)),
+      syncHistory: task(payload => syncHistory(guardPorts(deps), payload)),
+      sendNotice: task(payload => sendNotice(guardPorts(deps), payload)),
+      sweepPayments: task(() => sweepPayments(deps)),
+      sweepCommands: task(() => sweepCommands(deps)),
+      sendReminders: task(() => sendReminders(deps)),
+      cleanUp: task(() => cleanUp(deps)),
+    },
+  };
+};
+
+export const startWorker = (deps: Deps, pgPool: pg.Pool): Promise<Runner> =>
+  run({...workerOptions(deps, pgPool), concurrency: JOBS_AT_ONCE, crontab: CRONTAB});

@@ -1,0 +1,10 @@
+import {date, pgTable, primaryKey, text} from 'drizzle-orm/pg-core';
+
+import {instant} from '../database/columns';
+
+/** Whichever instance inserts the row sends the reminder. */
+export const reminders = pgTable(
+  'reminders',
+  {accountId: text().notNull(), businessDate: date().notNull(), channel: text({enum: ['mail', 'sms']}).notNull(), sentAt: instant().notNull()},
+  table => [primaryKey({columns: [table.accountId, table.businessDate, table.channel]})],
+);

@@ -1,0 +1,67 @@
+import {isPaymentOpen, type Paise, sum} from '@saakh/core';
+import type {Payment} from '@saakh/core/api';
+import {and, eq, gte} from 'drizzle-orm';
+
+import {secondsSince} from '../clock';
+import type {Queryable} from '../database/connection';
+import {arg, prepared} from '../database/prepared';
+import type {Owner} from '../deps';
+import {Refusal} from '../refusal';
+import {countedFrom, isNotFailed, type PaymentRow, payments} from './tables';
+
+const isOwners = eq(payments.cardholderId, arg('cardholderId'));
+
+const byId = prepared('payment_by_id', db =>
+  db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.id, arg('paymentId')), isOwners)),
+);
+const byReference = prepared('payment_by_reference', db =>
+  db
+    .select()
+    .from(payments)
+    .where(eq(payments.reference, arg('reference'))),
+);
+const underWay = prepared('payments_under_way', db =>
+  db
+    .select()
+    .from(payments)
+    .where(and(isOwners, eq(payments.accountId, arg('accountId')), isNotFailed, gte(countedFrom, arg('asOf')))),
+);
+
+export const ownPayment = async (db: Queryable, {cardholderId}: Owner, paymentId: string): Promise<PaymentRow> => {
+  const [payment] = await byId(db, {cardholderId, paymentId});
+  if (!payment) throw new Refusal('not_found');
+  return payment;
+};
+
+export const findByReference = async (db: Queryable, reference: string): Promise<PaymentRow | undefined> => (await byReference(db, {reference}))[0];
+
+/** The open payment, and the money received that figures dated `asOf` may not include. */
+export const paymentsUnderWay = async (
+  db: Queryable,
+  {cardholderId}: Owner,
+  accountId: string,
+  asOf: Date,
+): Promise<{open?: PaymentRow; beingApplied: Paise}> => {
+  const rows = await underWay(db, {cardholderId, accountId, asOf});
+  return {open: rows.find(row => isPaymentOpen(row.status)), beingApplied: sum(rows.map(row => (row.status === 'success' ? row.amount : 0)))};
+};
+
+export const describePayment = (row: PaymentRow): Payment => ({
+  id: row.id,
+  cardId: row.cardId,
+  lastFour: row.lastFour,
+  amount: row.amount,
+  charge: row.charge,
+  method: row.method,
+  bankCode: row.bankCode,
+  reference: row.reference,
+  gatewayRef: row.gatewayRef,
+  status: row.status,
+  credited: row.creditedAt !== null,
+  ageSeconds: secondsSince(row.createdAt),
+  createdAt: row.createdAt.toISOString(),
+  settledAt: row.settledAt?.toISOString() ?? null,
+});
