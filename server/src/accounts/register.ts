@@ -1,5 +1,3 @@
-import {randomUUID} from 'node:crypto';
-
 import {startChallenge} from '../codes/sendCode';
 import {withCode} from '../codes/withCode';
 import {transaction} from '../database/connection';
@@ -12,9 +10,9 @@ import {Refusal} from '../refusal';
 import {takeOverDevice} from './devices';
 import {hashPassword} from './passwords';
 import {openSession} from './sessions';
-import {type User, users} from './tables';
+import {users} from './tables';
 import {holderOfTicket, issueTicket, spendTicket} from './tickets';
-import {findUserOf, maskedContacts} from './users';
+import {findUserOf, maskedContacts, newUser} from './users';
 import {ACCOUNT_NOTICES} from './wording';
 
 const insertUser = preparedInsert(users);
@@ -44,16 +42,7 @@ export const completeRegistration: Handler<'POST /register/complete'> = async (d
   const owner = await holderOfTicket(deps.db, 'register', ticket);
   await spend(deps, 'user_names', owner.cardholderId);
   const [holder, passwordHash] = await Promise.all([deps.cardSystem.getHolder(owner), hashPassword(password)]);
-  const user: User = {
-    id: randomUUID(),
-    userName,
-    passwordHash,
-    passwordVersion: 1,
-    remindersOn: true,
-    createdAt: new Date(),
-    ...owner,
-    ...maskedContacts(holder),
-  };
+  const user = newUser({...owner, userName, passwordHash}, holder);
 
   return transaction(deps.db, async tx => {
     await spendTicket(tx, 'register', ticket);

@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {maskEmail, maskMobile} from '@saakh/core';
 import type {Profile} from '@saakh/core/api';
 import {eq} from 'drizzle-orm';
@@ -37,6 +39,15 @@ export const maskedContacts = ({name, mobile, email}: Holder): Pick<User, 'name'
   name,
   mobileMasked: mobile ? maskMobile(mobile) : '',
   emailMasked: email ? maskEmail(email) : '',
+});
+
+export const newUser = (login: Pick<User, 'cardholderId' | 'userName' | 'passwordHash'>, holder: Holder): User => ({
+  id: randomUUID(),
+  passwordVersion: 1,
+  remindersOn: true,
+  createdAt: new Date(),
+  ...login,
+  ...maskedContacts(holder),
 });
 
 export const profileOf = ({id, userName, name, mobileMasked, emailMasked, remindersOn}: User): Profile => ({

@@ -3,7 +3,7 @@ import {createServer, type Server} from 'node:http';
 
 import {getRequestListener} from '@hono/node-server';
 
-type App = {fetch: Parameters<typeof getRequestListener>[0]};
+export type App = {fetch: Parameters<typeof getRequestListener>[0]};
 
 /** Longer than a load balancer keeps an idle connection, or it would send requests down one that we are closing. */
 const KEEP_ALIVE_MS = 75_000;
