@@ -1,4 +1,5 @@
 export * from './brand';
+export * from './calls';
 export * from './cards';
 export * from './controls';
 export * from './credentials';

@@ -6,6 +6,7 @@ import {describeError} from '../operations/log';
 import {Refusal} from '../refusal';
 import {cardSystemOperations} from './cardSystem';
 import {gatewayOperations} from './gateway';
+import {mailOperations} from './mail';
 import {type Operations, type Port, portOf} from './port';
 import {smsOperations} from './sms';
 
@@ -37,5 +38,6 @@ export const guardPorts = (deps: Deps, requestId?: string): Deps => {
     cardSystem: guard('card_system', cardSystemOperations, deps.cardSystem, 'bank_unavailable'),
     gateway: guard('gateway', gatewayOperations, deps.gateway, 'gateway_unavailable'),
     sms: guard('sms', smsOperations, deps.sms, 'code_not_sent'),
+    mail: guard('mail', mailOperations, deps.mail, 'busy'),
   };
 };
