@@ -1,0 +1,46 @@
+import {type Channel, formatRupees, highestLimit, parseRupees, type Region} from '@saakh/core';
+import type {AccountFigures} from '@saakh/core/api';
+import type {FC} from 'react';
+import {useController} from 'react-hook-form';
+import styled from 'styled-components/native';
+
+import {BanknoteIcon, GlobeIcon, NfcIcon, StoreIcon} from '../../../assets/icons';
+import {FormField} from '../../../components/fields/FormField';
+import {SwitchRow} from '../../../components/rows/ChoiceRow';
+import type {TextKey} from '../../../localization/wording';
+import {useWording} from '../../../providers/WordingProvider';
+import {GUTTER} from '../../../styles/metrics';
+
+const ICONS = {atm: BanknoteIcon, in_store: StoreIcon, online: GlobeIcon, contactless: NfcIcon};
+
+const UnderTitle = styled.View`
+  padding: 0 ${GUTTER}px 8px ${GUTTER + 52}px;
+`;
+
+export const ControlRow: FC<{region: Region; channel: Channel; figures: AccountFigures}> = ({region, channel, figures}) => {
+  const {t} = useWording();
+  const {value: isOn, onChange} = useController({name: `${region}.${channel}.on`}).field;
+  const most = highestLimit(channel, figures);
+  const check = (text: string): TextKey | false => {
+    const {paise, problem} = parseRupees(text);
+    return problem ? `problems.amount.${problem}` : paise > most && 'problems.amount.above_most';
+  };
+  const name = t(`controls.${channel}`);
+  return (
+    <>
+      <SwitchRow icon={ICONS[channel]} title={name} isOn={isOn} onPress={() => onChange(!isOn)} />
+      {isOn && (
+        <UnderTitle>
+          <FormField
+            name={`${region}.${channel}.limit`}
+            label={t('controls.limit')}
+            aria-label={`${name}: ${t('controls.limit')}`}
+            check={check}
+            limits={{most: formatRupees(most)}}
+            inputMode="decimal"
+          />
+        </UnderTitle>
+      )}
+    </>
+  );
+};

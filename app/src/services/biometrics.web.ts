@@ -1,0 +1,2 @@
+/** Browsers do not offer biometric unlock. */
+export const biometrics = undefined;
