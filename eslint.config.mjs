@@ -57,14 +57,17 @@ export default defineConfig(
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
+  {files: ['test/phone/*.cjs'], languageOptions: {globals: {__dirname: 'readonly'}}},
+  // jest.mock factories cannot use imports.
+  {files: ['test/phone/**'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
   {files: ['app/**/*.{ts,tsx}'], rules: typesOnly('zod', '@saakh/core/api')},
   {files: ['core/src/*.ts'], rules: typesOnly('zod', './api')},
   {
     files: ['{server,dev,bench,test}/**'],
     rules: {
       'react-hooks/rules-of-hooks': 'off',
-      'react/jsx-key': 'off',
-      'react/no-unknown-property': 'off',
+      'no-empty-pattern': ['error', {allowObjectPatternsAsParameters: true}],
+
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off',
     },

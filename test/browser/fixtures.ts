@@ -15,7 +15,7 @@ import {userOf} from './user';
 export {expect};
 
 /** Chromium itself logs every refusal by the API, and every request made offline. */
-const EXPECTED_BY_THE_APP = /^Failed to load resource: .*(status of (4\d\d|503)|ERR_INTERNET_DISCONNECTED)/;
+const EXPECTED_BY_THE_APP = /^Failed to load resource: .*(status of (4\d\d|503).*\/api\/|ERR_INTERNET_DISCONNECTED)/;
 
 // Each worker runs the production build, as `npm start` does, with the stand-ins reached over HTTP.
 export const test = base.extend({
@@ -55,8 +55,8 @@ export const test = base.extend({
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
     page.on('console', message => {
-      const isExpected = EXPECTED_BY_THE_APP.test(message.text()) && message.location().url.includes('/api/');
-      if (message.type() === 'error' && !isExpected) errors.push(`${message.text()} ${message.location().url}`);
+      const line = `${message.text()} ${message.location().url}`;
+      if (message.type() === 'error' && !EXPECTED_BY_THE_APP.test(line)) errors.push(line);
     });
     await use({...userOf(page), errors});
     expect(errors).toEqual([]);

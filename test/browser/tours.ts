@@ -58,7 +58,7 @@ const TOURS = {
     await look('activity', 'Sahyadri Railways');
     await user.press('Unbilled');
     await look('cycles', 'All cycles');
-    await user.press('All cycles', 'radio');
+    await user.confirm('Cancel');
     await user.press(/^Lotus/);
     await look('transaction', 'Convert to EMI');
     await page.goto('/activity/spending');
@@ -145,7 +145,7 @@ const TOURS = {
     await page.goto('/home');
     await look('home-hot-listed', /^Overdue/);
     await page.goto('/services/requests');
-    await look('requests', 'Late');
+    await look('requests', /^Late/);
     await user.press(/^Replacement/);
     await look('request-late', 'Timeline');
     moveRequest(standIns.bank, me.account, Object.keys(me.account.commands).at(-1), 'completed');

@@ -8,7 +8,7 @@ import {dismissFailure, dismissToast} from '../components/messages/Toasts';
 import {surfaces} from '../styles/colours';
 
 // Off by default in browsers, where a hidden tab would stay within the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const THEME = {...DarkTheme, colors: {...DarkTheme.colors, background: surfaces.page, card: surfaces.page}};
 

@@ -10,10 +10,11 @@ import {SIGNED_IN_LINKS} from './links';
 import {type TabRoutes, TABS} from './routes';
 import {TabBar} from './TabBar';
 import {TabStack} from './TabStack';
+import {useReadCache} from '../handlers/useReadCache';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const SignedInTabs: FC<{takeWantedPath: () => string | undefined}> = ({takeWantedPath}) => {
+export const SignedInTabs: FC<{takeWantedPath: () => string | undefined}> = ({takeWantedPath}) => {
   const {isWide} = useLayout();
   const store = useAppStore();
   const [startAt] = useState(() => {
@@ -22,6 +23,7 @@ const SignedInTabs: FC<{takeWantedPath: () => string | undefined}> = ({takeWante
     return takeWantedPath() ?? (session.change === 'signed_in' ? '/home' : undefined);
   });
   useEffect(() => void hideFromAppSwitcher(), []);
+  if (!useReadCache()) return null;
 
   return (
     <Container linking={SIGNED_IN_LINKS} startAt={startAt}>
@@ -37,5 +39,3 @@ const SignedInTabs: FC<{takeWantedPath: () => string | undefined}> = ({takeWante
     </Container>
   );
 };
-
-export default SignedInTabs;

@@ -1,22 +1,25 @@
 import {getStateFromPath} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {FC} from 'react';
+import {type FC, Suspense} from 'react';
 import styled from 'styled-components/native';
 
+import {deferred} from './deferred';
 import {Artwork} from '../components/brand/Artwork';
 import {Fill} from '../components/containers/Layout';
+import {Launching} from '../components/views/Launching';
 import {useLayout} from '../hooks/useLayout';
-import {ForgotScreen} from '../screens/Access/ForgotScreen';
 import {LandingScreen} from '../screens/Access/LandingScreen';
-import {RegisterScreen} from '../screens/Access/RegisterScreen';
-import {SavedSummaryScreen} from '../screens/Access/SavedSummaryScreen';
-import {SignInScreen} from '../screens/Access/SignInScreen';
 import {useStored} from '../store';
 import {Container} from './Container';
 import {SIGNED_IN_LINKS, SIGNED_OUT_LINKS} from './links';
 import type {SignedOutRoutes} from './routes';
 
 const Stack = createNativeStackNavigator<SignedOutRoutes>();
+
+const SignInScreen = deferred('SignInScreen');
+const RegisterScreen = deferred('RegisterScreen');
+const ForgotScreen = deferred('ForgotScreen');
+const SavedSummaryScreen = deferred('SavedSummaryScreen');
 
 const Halves = styled.View<{$isWide: boolean}>`
   flex: 1;
@@ -47,7 +50,9 @@ export const SignedOutStack: FC<{onPathWanted: (path: string) => void}> = ({onPa
           </Fill>
         )}
         <Fill role="main">
-          <Stack.Navigator screenOptions={{headerShown: false}}>
+          <Stack.Navigator
+            screenOptions={{headerShown: false}}
+            screenLayout={({children}) => <Suspense fallback={<Launching />}>{children}</Suspense>}>
             <Stack.Screen name="Welcome" component={LandingScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="Register" component={RegisterScreen} />

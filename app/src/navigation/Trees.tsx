@@ -1,22 +1,22 @@
-import {type FC, lazy, Suspense, useEffect, useRef} from 'react';
+import {type FC, Suspense, useEffect, useRef} from 'react';
 
 import {Ground} from '../components/containers/Layout';
 import {Launching} from '../components/views/Launching';
-import {useCatchUp} from '../handlers/useCatchUp';
+import {useBankDetails} from '../handlers/useBankDetails';
 import {useStored} from '../store';
+import {deferred, loadAfterWelcome} from './deferred';
 import {Frame} from './Frame';
 import {SignedOutStack} from './SignedOutStack';
 
-// The web build's one split: all that comes after sign-in loads while the password is being typed.
-const loadSignedIn = (): Promise<{default: FC<{takeWantedPath: () => string | undefined}>}> => import('./SignedInTabs');
-const SignedInTabs = lazy(loadSignedIn);
+const SignedInTabs = deferred('SignedInTabs');
 
 export const Trees: FC = () => {
   const isSignedIn = useStored(state => state.session.live !== null);
   const isUnderPaymentPage = useStored(state => Boolean(state.checkout?.page));
   const wantedPath = useRef<string>(undefined);
-  useCatchUp();
-  useEffect(() => void loadSignedIn().catch(() => undefined), []);
+  useBankDetails();
+  // Fetched while Welcome is being read.
+  useEffect(() => void loadAfterWelcome().catch(() => undefined), []);
 
   const takeWantedPath = (): string | undefined => {
     const path = wantedPath.current;

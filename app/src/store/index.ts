@@ -1,15 +1,15 @@
-import {combineSlices, configureStore, createListenerMiddleware, isAnyOf, type Store} from '@reduxjs/toolkit';
+import {combineSlices, configureStore, createDynamicMiddleware, type Store} from '@reduxjs/toolkit';
 import {useSelector, useStore} from 'react-redux';
 
-import {checkoutSlice, paymentPageClosed} from './checkout.slice';
+import {checkoutSlice} from './checkout.slice';
 import {deviceSlice} from './device.slice';
-import {readsApi, readsOutdated} from './reads.api';
-import {cardSwitched, sessionBegan, sessionEnded, sessionSlice} from './session.slice';
+import {sessionSlice} from './session.slice';
 import {biometrics} from '../services/biometrics';
 import {files} from '../services/files';
 import {vault} from '../services/vault';
 
-const reducer = combineSlices(sessionSlice, deviceSlice, checkoutSlice, readsApi);
+export const reducer = combineSlices(sessionSlice, deviceSlice, checkoutSlice);
+export const laterMiddleware = createDynamicMiddleware();
 
 export type State = ReturnType<typeof reducer>;
 export type AppStore = Store<State>;
@@ -22,24 +22,18 @@ const keepOnDevice = (now: State, before?: State): void => {
 };
 
 export const createStore = (): AppStore => {
-  const effects = createListenerMiddleware<State>();
-  effects.startListening({
-    predicate: (_, now, before) => now.session !== before.session || now.device !== before.device,
-    effect: (_, {getState, getOriginalState}) => keepOnDevice(getState(), getOriginalState()),
-  });
-  effects.startListening({
-    matcher: isAnyOf(sessionBegan, sessionEnded, cardSwitched),
-    effect: (_, {dispatch}) => void dispatch(readsApi.util.resetApiState()),
-  });
-  effects.startListening({actionCreator: paymentPageClosed, effect: (_, {dispatch}) => void dispatch(readsOutdated())});
-
   // The development checks would walk every loaded transaction on each action.
   const store = configureStore({
     reducer,
-    middleware: usual => usual({immutableCheck: false, serializableCheck: false}).prepend(effects.middleware).concat(readsApi.middleware),
+    middleware: usual => usual({immutableCheck: false, serializableCheck: false}).concat(laterMiddleware.middleware),
     devTools: __DEV__,
   });
-  keepOnDevice(store.getState());
+  let kept = store.getState();
+  keepOnDevice(kept);
+  store.subscribe(() => {
+    const before = kept;
+    keepOnDevice((kept = store.getState()), before);
+  });
   return store;
 };
 

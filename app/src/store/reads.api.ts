@@ -1,9 +1,10 @@
 import {type BaseQueryFn, createApi} from '@reduxjs/toolkit/query/react';
 import type {CardSummary, RouteName, TransactionPage} from '@saakh/core/api';
 
+import {laterMiddleware, reducer} from '.';
 import {call, type StoreAccess} from './call';
 import {remembered} from './device.slice';
-import {cardShown} from './session.slice';
+import {cardShown, cardSwitched} from './session.slice';
 import type {Problem} from '../services/api';
 import {problemOf} from '../services/problemOf';
 
@@ -49,5 +50,14 @@ export const readsApi = createApi({
   }),
 });
 
+// Joins the store when it loads, which in a browser is after Welcome.
+reducer.inject(readsApi);
+laterMiddleware.addMiddleware(readsApi.middleware);
+
 /** What is on screen is read again now, and the rest when it is next shown. */
 export const readsOutdated = (): {type: string} => readsApi.util.invalidateTags(['read']);
+
+export const switchCard = ({dispatch}: StoreAccess, cardId: string): void => {
+  dispatch(cardSwitched(cardId));
+  dispatch(readsApi.util.resetApiState());
+};

@@ -6,11 +6,11 @@ import {Row} from '../../components/containers/Layout';
 import {Chooser} from '../../modals/Chooser';
 import {useWording} from '../../providers/WordingProvider';
 import {useAppStore} from '../../store';
-import {cardSwitched} from '../../store/session.slice';
+import {switchCard} from '../../store/reads.api';
 
 export const CardSwitcher: FC<{summary: CardSummary}> = ({summary: {cards, cardId, lastFour}}) => {
   const {t} = useWording();
-  const {dispatch} = useAppStore();
+  const store = useAppStore();
   if (cards.length < 2) return null;
   const labelOf = (card: Card): string => `${t('home.cardChoice', {variant: card.variant, lastFour: card.lastFour})} · ${t(`status.${card.status}`)}`;
   return (
@@ -20,7 +20,7 @@ export const CardSwitcher: FC<{summary: CardSummary}> = ({summary: {cards, cardI
         values={cards}
         chosen={cards.find(card => card.cardId === cardId)}
         labelOf={labelOf}
-        onChoose={card => dispatch(cardSwitched(card.cardId))}>
+        onChoose={card => switchCard(store, card.cardId)}>
         {open => <Chip opensList needsNetwork label={t('common.cardEnding', {lastFour})} accessibilityHint={t('home.switchCard')} onPress={open} />}
       </Chooser>
     </Row>

@@ -17,6 +17,7 @@ export const SpendingPanel: FC = () => {
   const bars = useLayout().isRoomy ? 8 : 5;
   const {data, problem} = useSpending();
   if (!data) return !problem && <Skeleton heights={[240]} />;
+  if (data.cycles.every(({amount}) => amount === 0)) return null;
   return (
     <Panel>
       <View>

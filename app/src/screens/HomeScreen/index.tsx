@@ -1,5 +1,6 @@
 import {canPay} from '@saakh/core';
 import type {FC} from 'react';
+import styled from 'styled-components/native';
 
 import {CardSwitcher} from './CardSwitcher';
 import {LastFive} from './LastFive';
@@ -18,6 +19,10 @@ import {DuesNotices, StatusNotices} from '../parts/CardNotices';
 import {Unread} from '../parts/Loaded';
 import {Screen} from '../parts/Screen';
 
+const Stamp = styled(Text)`
+  max-width: 35%;
+`;
+
 export const HomeScreen: FC = () => {
   const {t, time} = useWording();
   const {isWide} = useLayout();
@@ -25,9 +30,9 @@ export const HomeScreen: FC = () => {
   const reading = useSummary({followsPayments: true});
   const summary = reading.data;
   const updated = summary && (
-    <Text size={12} tone="muted" align="right">
+    <Stamp size={12} tone="muted" align="right">
       {t('home.lastUpdated', {time: time(summary.asOf)})}
-    </Text>
+    </Stamp>
   );
 
   return (

@@ -7,4 +7,4 @@ import {type Reading, useRead} from '../../hooks/useRead';
 export const useRequests = (): Reading<Reply<'GET /requests'>> =>
   useRead('GET /requests', undefined, ({requests}) => requests.some(request => request.confirming));
 
-export const standingOf = ({confirming, late, status}: ServiceRequest): Status => (confirming && 'confirming') || (late && 'late') || status;
+export const standingOf = ({confirming, status}: ServiceRequest): Status => (confirming ? 'confirming' : status);

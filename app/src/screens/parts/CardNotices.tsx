@@ -1,4 +1,4 @@
-import {formatRupees} from '@saakh/core';
+import {formatRupees, isRequestOpen} from '@saakh/core';
 import type {CardSummary} from '@saakh/core/api';
 import type {FC} from 'react';
 
@@ -8,6 +8,7 @@ import {Notice} from '../../components/messages/Notice';
 import {useStack} from '../../navigation/routes';
 import {useWording} from '../../providers/WordingProvider';
 import {OpenPaymentNotice} from '../Paying/OpenPayment';
+import {useRequests} from '../Services/requests';
 
 type Props = {summary: CardSummary};
 
@@ -25,6 +26,14 @@ export const DuesNotices: FC<Props> = ({summary: {bankResponding, asOf, beingApp
   );
 };
 
+const NewCardLink: FC = () => {
+  const {t} = useWording();
+  const {navigate} = useStack();
+  const ordered = useRequests().data?.requests.find(({type, status}) => type === 'replacement' && isRequestOpen(status));
+  if (!ordered) return <TextButton needsNetwork label={t('home.getNewCard')} onPress={() => navigate('Replace')} />;
+  return <TextButton needsNetwork label={t('home.followNewCard')} onPress={() => navigate('Request', {requestId: ordered.id})} />;
+};
+
 /** What the card's status means, and what to do about it. */
 export const StatusNotices: FC<Props> = ({summary: {cardId, status, blockedBy, cards}}) => {
   const {t} = useWording();
@@ -40,7 +49,7 @@ export const StatusNotices: FC<Props> = ({summary: {cardId, status, blockedBy, c
       )}
       {status === 'hotlisted' && (
         <Notice tone="caution" text={t('home.hotlisted')}>
-          {!isReplaced && <TextButton needsNetwork label={t('home.getNewCard')} onPress={() => navigate('Replace')} />}
+          {!isReplaced && <NewCardLink />}
         </Notice>
       )}
       {blockedBy === 'bank' && (

@@ -3,10 +3,10 @@ import type {FC, ReactNode} from 'react';
 import {Platform, View} from 'react-native';
 import styled from 'styled-components/native';
 
-import {ChevronLeftIcon, RefreshCwIcon} from '../../assets/icons';
+import {ChevronLeftIcon, type Icon, RefreshCwIcon} from '../../assets/icons';
 import {IconButton, TextButton} from '../../components/buttons/TextButton';
 import {Touchable} from '../../components/buttons/Touchable';
-import {Fill, Row} from '../../components/containers/Layout';
+import {Wrap} from '../../components/containers/Layout';
 import {Meter} from '../../components/indicators/Meter';
 import {Text} from '../../components/text/Text';
 import {Title} from '../../components/text/Title';
@@ -27,14 +27,19 @@ const AvatarTarget = styled(Touchable)`
   border-radius: 48px;
 `;
 
+const Middle = styled.View`
+  flex-grow: 1;
+  padding-right: 8px;
+`;
+
 const Progress = styled.View`
   margin-bottom: 20px;
 `;
 
-const Refresh: FC<{reading: Reading<unknown>}> = ({reading}) => {
-  const props = {icon: RefreshCwIcon, label: useWording().t('common.refresh'), needsNetwork: true, onPress: reading.refresh};
-  const tone = reading.isFetching ? 'muted' : 'link';
-  return useLayout().isWide ? <TextButton isCentred tone={tone} {...props} /> : <IconButton tone={tone} {...props} />;
+/** An icon, with its word where there is room. */
+export const HeaderButton: FC<{icon: Icon; label: string; isBusy?: boolean; onPress: () => void}> = ({isBusy, ...props}) => {
+  const tone = isBusy ? 'muted' : 'link';
+  return useLayout().isWide ? <TextButton isCentred needsNetwork tone={tone} {...props} /> : <IconButton needsNetwork tone={tone} {...props} />;
 };
 
 const Avatar: FC = () => {
@@ -67,9 +72,9 @@ export const Header: FC<HeaderProps & {onBack?: () => void}> = ({title, subtitle
   const heading = !hidesTitle && <Title isOnShow={isOnShow}>{title}</Title>;
   return (
     <View>
-      <Row $gap={useLayout().isWide ? 16 : 0}>
+      <Wrap $gap={useLayout().isWide ? 16 : 0}>
         {onBack && <Back icon={ChevronLeftIcon} size={28} label={t('common.back')} onPress={onBack} />}
-        <Fill>
+        <Middle>
           {onBack
             ? step && (
                 <Text strong align="center">
@@ -77,16 +82,18 @@ export const Header: FC<HeaderProps & {onBack?: () => void}> = ({title, subtitle
                 </Text>
               )
             : heading}
-        </Fill>
+        </Middle>
         {step && (
           <Text size={12} tone="muted">
             {t('common.step', step)}
           </Text>
         )}
         {trailing}
-        {reading && Platform.OS === 'web' && <Refresh reading={reading} />}
+        {reading && Platform.OS === 'web' && (
+          <HeaderButton icon={RefreshCwIcon} label={t('common.refresh')} isBusy={reading.isFetching} onPress={reading.refresh} />
+        )}
         {!onBack && <Avatar />}
-      </Row>
+      </Wrap>
       {step && (
         <Progress>
           <Meter share={step.number / step.of} />

@@ -30,9 +30,10 @@ const PinnedFooter = styled(Stack)`
 `;
 
 const GROW = {flexGrow: 1};
+const HUG = {flexGrow: 0};
 
 export type PageProps = PropsWithChildren<{
-  /** The screen's actions. Pinned at the bottom of a phone, and after the content where that would be far away or leave no room. */
+  /** The screen's actions. Always in view: at the bottom of a phone, and right under the content on a wide screen. On a short one they scroll. */
   footer?: ReactNode;
   /** Takes the whole width instead of a form's. */
   isBroad?: boolean;
@@ -44,7 +45,7 @@ export type PageProps = PropsWithChildren<{
 export const Page: FC<PageProps> = ({footer, isBroad, isFixed, refreshControl, children}) => {
   const {isWide, isShort, gutter} = useLayout();
   const size = {$width: isBroad ? PAGE_WIDTH : FORM_WIDTH, $gutter: gutter};
-  const isPinned = !isWide && !isShort;
+  const isPinned = !isShort;
   return (
     <Ground>
       {isFixed ? (
@@ -53,6 +54,7 @@ export const Page: FC<PageProps> = ({footer, isBroad, isFixed, refreshControl, c
         </FixedContent>
       ) : (
         <KeyboardScroll
+          style={isWide && footer ? HUG : undefined}
           contentContainerStyle={GROW}
           refreshControl={refreshControl}
           footer={isPinned && footer && <PinnedFooter $gap={12}>{footer}</PinnedFooter>}>

@@ -12,7 +12,7 @@ import {FieldNote} from '../FieldNote';
 
 const Cell = styled.View<{$colour: string}>`
   flex: 1;
-  padding: 8px 0;
+  padding: 24px 0 8px;
   border-bottom-width: 2px;
   border-color: ${({$colour}) => $colour};
 `;

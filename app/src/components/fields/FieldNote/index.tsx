@@ -6,7 +6,6 @@ import {Text} from '../../text/Text';
 
 const Room = styled.View`
   min-height: 22px;
-  margin-bottom: -8px;
   padding-top: 4px;
 `;
 

@@ -21,7 +21,7 @@ const Underline = styled(Row)<{$colour: string; $isThick: boolean}>`
 // No line height: iOS clips a field that has one.
 const Input = styled.TextInput`
   flex: 1;
-  min-width: 0;
+  min-width: 52%;
   min-height: ${TOUCH}px;
   padding: 0;
   color: ${tones.plain};
@@ -32,7 +32,7 @@ const Input = styled.TextInput`
 export type TextFieldProps = TextInputProps & {
   ref?: Ref<TextInput>;
   label: string;
-  /** For a search box, whose placeholder and icon say it. */
+  /** For a field whose placeholder, or what leads it, already says it. */
   hidesLabel?: boolean;
   error?: string;
   hint?: string;
@@ -46,6 +46,7 @@ export const TextField: FC<TextFieldProps> = ({label, hidesLabel, error, hint, i
   const noteId = useId();
   const [hasFocus, setHasFocus] = useState(false);
   const [isShown, setIsShown] = useState(false);
+  const hasNote = !hidesLabel || error !== undefined;
   const edge = hasFocus ? tones.link : edges.field;
   return (
     <View>
@@ -59,7 +60,7 @@ export const TextField: FC<TextFieldProps> = ({label, hidesLabel, error, hint, i
         <Input
           aria-label={label}
           aria-invalid={error !== undefined}
-          aria-describedby={hidesLabel ? undefined : noteId}
+          aria-describedby={hasNote ? noteId : undefined}
           accessibilityHint={error ?? hint}
           autoCapitalize="none"
           autoCorrect={false}
@@ -86,7 +87,7 @@ export const TextField: FC<TextFieldProps> = ({label, hidesLabel, error, hint, i
         )}
         {trailing}
       </Underline>
-      {!hidesLabel && <FieldNote id={noteId} error={error} hint={hint} />}
+      {hasNote && <FieldNote id={noteId} error={error} hint={hint} />}
     </View>
   );
 };

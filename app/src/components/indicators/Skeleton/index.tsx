@@ -18,8 +18,11 @@ export const Skeleton: FC<{heights?: number[]}> = ({heights = [56, 56, 56, 56]})
   const [opacity] = useState(() => new Animated.Value(1));
   const isStill = useReducedMotion();
   useEffect(() => {
+    // An endless "interaction" would keep lists from ever drawing more rows.
     const pulse = Animated.loop(
-      Animated.sequence([0.5, 1].map(toValue => Animated.timing(opacity, {toValue, duration: 700, useNativeDriver: Platform.OS !== 'web'}))),
+      Animated.sequence(
+        [0.5, 1].map(toValue => Animated.timing(opacity, {toValue, duration: 700, isInteraction: false, useNativeDriver: Platform.OS !== 'web'})),
+      ),
     );
     if (!isStill) pulse.start();
     return () => pulse.stop();

@@ -33,9 +33,13 @@ export const List: FC<ViewProps> = ({children, ...props}) => (
 );
 
 const Rounded = styled.View`
-  overflow: hidden;
   border-radius: ${RADIUS}px;
   background-color: ${surfaces.panel};
+`;
+
+/** Rows are padded for the page's gutter, which is more than a panel's. */
+const Outset = styled.View`
+  margin: 4px ${16 - GUTTER}px;
 `;
 
 /** Rows on one panel, under a title. */
@@ -44,6 +48,8 @@ export const Group: FC<ViewProps & {title: string}> = ({title, children}) => (
     <Heading size={14} tone="muted">
       {title}
     </Heading>
-    <Rounded>{children}</Rounded>
+    <Rounded>
+      <Outset>{children}</Outset>
+    </Rounded>
   </Stack>
 );

@@ -52,6 +52,7 @@ const Value = styled.View`
 
 export type ListRowProps = Partial<TouchableProps> & {
   title: string;
+  titleLines?: number;
   detail?: string;
   icon?: Icon;
   value?: ReactNode;
@@ -66,6 +67,7 @@ export type ListRowProps = Partial<TouchableProps> & {
 
 export const ListRow: FC<ListRowProps> = ({
   title,
+  titleLines,
   detail,
   icon,
   value,
@@ -89,7 +91,9 @@ export const ListRow: FC<ListRowProps> = ({
       )}
       <Middle>
         <Words>
-          <Text strong>{title}</Text>
+          <Text strong numberOfLines={titleLines}>
+            {title}
+          </Text>
           {!!detail && (
             <Text size={12} tone="muted">
               {detail}

@@ -44,6 +44,7 @@ export const TransactionRow = memo<Props>(function TransactionRow({transaction, 
     <ListRow
       icon={transactionIcon(transaction)}
       title={merchant}
+      titleLines={2}
       detail={`${day(indiaDate(postedAt))} · ${kind}`}
       value={signedAmount(transaction)}
       valueTone={direction === 'credit' ? 'good' : 'plain'}

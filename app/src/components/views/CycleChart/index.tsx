@@ -17,6 +17,7 @@ const GROW = {flexGrow: 1};
 const Slot = styled(Touchable)`
   flex-grow: 1;
   min-width: 48px;
+  max-width: 80px;
   padding: 0 6px;
   gap: 6px;
   outline-offset: -2px;

@@ -26,8 +26,13 @@ const Total = styled(Spread)`
 `;
 
 /** A boxed summary of what is about to happen. */
-export const FigureBox: FC<{figures: Figures; total?: Figure; note?: string}> = ({figures, total, note}) => (
+export const FigureBox: FC<{figures: Figures; total?: Figure; note?: string; warning?: string}> = ({figures, total, note, warning}) => (
   <Box $gap={4}>
+    {warning && (
+      <Text strong tone="caution">
+        {warning}
+      </Text>
+    )}
     {present(figures).map(([label, value]) => (
       <Spread key={label} accessible>
         <Text tone="muted">{label}</Text>

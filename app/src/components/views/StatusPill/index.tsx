@@ -9,7 +9,7 @@ import {Row} from '../../containers/Layout';
 import {Text} from '../../text/Text';
 import {Glyph} from '../Glyph';
 
-export type Status = CardStatus | PaymentStatus | PlanStatus | RequestStatus | 'confirming' | 'late';
+export type Status = CardStatus | PaymentStatus | PlanStatus | RequestStatus | 'confirming';
 
 const GOOD = {icon: CheckIcon, tone: 'good'} as const;
 const WAITING = {icon: ClockIcon, tone: 'waiting'} as const;
@@ -28,7 +28,6 @@ export const STATUS_LOOKS: Record<Status, {icon: Icon; tone: Tone}> = {
   failed: BAD,
   rejected: BAD,
   blocked: {icon: LockIcon, tone: 'caution'},
-  late: {icon: TriangleAlertIcon, tone: 'caution'},
   hotlisted: {icon: TriangleAlertIcon, tone: 'bad'},
   closed: {icon: BanIcon, tone: 'closed'},
 };

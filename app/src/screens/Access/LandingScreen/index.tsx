@@ -1,13 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {FC} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import styled from 'styled-components/native';
 
 import {Artwork} from '../../../components/brand/Artwork';
 import {APP_NAME} from '../../../components/brand/Mark';
 import {Button} from '../../../components/buttons/Button';
 import {TextButton} from '../../../components/buttons/TextButton';
-import {Fill, Spread, Stack} from '../../../components/containers/Layout';
+import {Fill, Row, Spread, Stack} from '../../../components/containers/Layout';
 import {Page} from '../../../components/containers/Page';
 import {Text} from '../../../components/text/Text';
 import {Title} from '../../../components/text/Title';
@@ -15,9 +15,9 @@ import {useLayout} from '../../../hooks/useLayout';
 import {LANGUAGE_NAMES} from '../../../localization/wording';
 import {useSignedOutStack} from '../../../navigation/routes';
 import {useWording} from '../../../providers/WordingProvider';
-import {GUTTER} from '../../../styles/metrics';
+import {FORM_WIDTH, GUTTER} from '../../../styles/metrics';
 import {Helpline} from '../../parts/Helpline';
-import {SavedSummaryButton} from '../SavedSummaryScreen';
+import {SavedSummaryButton} from '../SavedSummaryButton';
 
 const Stage = styled.View`
   flex: 6;
@@ -29,16 +29,17 @@ const Stage = styled.View`
 /** The Welcome screen. */
 export const LandingScreen: FC = () => {
   const {t, language, chooseLanguage} = useWording();
-  const {isWide} = useLayout();
+  const {isWide, isShort} = useLayout();
+  const hasMargins = useWindowDimensions().width > FORM_WIDTH + 2 * GUTTER;
   const {navigate} = useSignedOutStack();
   const otherLanguage = language === 'en' ? 'hi' : 'en';
   return (
     <Page>
-      {isWide ? (
+      {isWide || isShort ? (
         <Fill />
       ) : (
         <Stage>
-          <Artwork />
+          <Artwork isWhole={hasMargins} />
         </Stage>
       )}
       <View>
@@ -57,9 +58,9 @@ export const LandingScreen: FC = () => {
         <View>
           <TextButton isCentred needsNetwork label={t('welcome.forgot')} onPress={() => navigate('Forgot')} />
           <Spread>
-            <View>
+            <Row>
               <Helpline wording="welcome.helpline" tone="muted" size={12} />
-            </View>
+            </Row>
             <TextButton label={LANGUAGE_NAMES[otherLanguage]} {...{lang: otherLanguage}} onPress={() => chooseLanguage(otherLanguage)} />
           </Spread>
         </View>

@@ -7,19 +7,10 @@ import {Stack} from '../../../components/containers/Layout';
 import {Placard} from '../../../components/messages/Placard';
 import {CardFace} from '../../../components/views/CardFace';
 import {Dues, Limits} from '../../../components/views/Dues';
-import {useSignedOutStack} from '../../../navigation/routes';
-import {useIsOnline} from '../../../providers/ConnectionProvider';
 import {useWording} from '../../../providers/WordingProvider';
 import {biometrics} from '../../../services/biometrics';
 import {useStored} from '../../../store';
 import {Screen} from '../../parts/Screen';
-
-export const SavedSummaryButton: FC = () => {
-  const {t} = useWording();
-  const {navigate} = useSignedOutStack();
-  const isSaved = useStored(state => state.device.summary !== null);
-  return !useIsOnline() && isSaved && <Button icon={LockIcon} label={t('saved.open')} onPress={() => navigate('SavedSummary')} />;
-};
 
 /** The last summary, for a phone with neither a connection nor a session. The device's own unlock guards it, and leaving the app locks it again. */
 export const SavedSummaryScreen: FC = () => {

@@ -16,7 +16,7 @@ import {unlockWithBiometrics} from '../../../store/biometrics.actions';
 import {beginSession} from '../../../store/session.actions';
 import {RefusalNotice} from '../../parts/RefusalNotice';
 import {Screen} from '../../parts/Screen';
-import {SavedSummaryButton} from '../SavedSummaryScreen';
+import {SavedSummaryButton} from '../SavedSummaryButton';
 
 type Login = {userName: string; password: string};
 

@@ -4,8 +4,9 @@ import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 import {useDebounce} from 'use-debounce';
 
+import {Filters} from './Filters';
+import {PagedList} from './PagedList';
 import {ChartColumnIcon, DownloadIcon, ReceiptTextIcon} from '../../../assets/icons';
-import {IconButton} from '../../../components/buttons/TextButton';
 import {Fill} from '../../../components/containers/Layout';
 import {Placard} from '../../../components/messages/Placard';
 import {useAction} from '../../../hooks/useAction';
@@ -15,10 +16,9 @@ import {useTransactionPages} from '../../../hooks/useTransactionPages';
 import {type RouteProps, useStack} from '../../../navigation/routes';
 import {useWording} from '../../../providers/WordingProvider';
 import {useStored} from '../../../store';
+import {HeaderButton} from '../../parts/Header';
 import {Screen} from '../../parts/Screen';
 import {TransactionPane} from '../TransactionScreen';
-import {Filters} from './Filters';
-import {PagedList} from './PagedList';
 
 const Panes = styled.View`
   flex: 1;
@@ -54,14 +54,8 @@ export const ActivityScreen: FC<RouteProps<'Start'>> = ({route: {params}}) => {
 
   const tools = (
     <>
-      <IconButton needsNetwork icon={ChartColumnIcon} tone="link" label={t('spending.title')} onPress={() => navigate('Spending')} />
-      <IconButton
-        needsNetwork
-        icon={DownloadIcon}
-        tone={exportList.isBusy ? 'muted' : 'link'}
-        label={t('activity.export')}
-        onPress={exportList.run}
-      />
+      <HeaderButton icon={ChartColumnIcon} label={t('spending.title')} onPress={() => navigate('Spending')} />
+      <HeaderButton icon={DownloadIcon} isBusy={exportList.isBusy} label={t('activity.export')} onPress={exportList.run} />
     </>
   );
   return (

@@ -7,6 +7,7 @@ import styled from 'styled-components/native';
 import {BanknoteIcon, GlobeIcon, NfcIcon, StoreIcon} from '../../../assets/icons';
 import {FormField} from '../../../components/fields/FormField';
 import {SwitchRow} from '../../../components/rows/ChoiceRow';
+import {Text} from '../../../components/text/Text';
 import type {TextKey} from '../../../localization/wording';
 import {useWording} from '../../../providers/WordingProvider';
 import {GUTTER} from '../../../styles/metrics';
@@ -14,7 +15,8 @@ import {GUTTER} from '../../../styles/metrics';
 const ICONS = {atm: BanknoteIcon, in_store: StoreIcon, online: GlobeIcon, contactless: NfcIcon};
 
 const UnderTitle = styled.View`
-  padding: 0 ${GUTTER}px 8px ${GUTTER + 52}px;
+  margin-top: -8px;
+  padding: 0 ${GUTTER}px 12px ${GUTTER + 52}px;
 `;
 
 export const ControlRow: FC<{region: Region; channel: Channel; figures: AccountFigures}> = ({region, channel, figures}) => {
@@ -33,8 +35,13 @@ export const ControlRow: FC<{region: Region; channel: Channel; figures: AccountF
         <UnderTitle>
           <FormField
             name={`${region}.${channel}.limit`}
-            label={t('controls.limit')}
-            aria-label={`${name}: ${t('controls.limit')}`}
+            hidesLabel
+            leading={
+              <Text aria-hidden size={12} tone="muted">
+                {t('controls.limit')}
+              </Text>
+            }
+            label={`${name}: ${t('controls.limit')}`}
             check={check}
             limits={{most: formatRupees(most)}}
             inputMode="decimal"

@@ -7,7 +7,7 @@ import {useSummary} from '../../../hooks/useSummary';
 import {useStack} from '../../../navigation/routes';
 import {useWording} from '../../../providers/WordingProvider';
 import {useAppStore} from '../../../store';
-import {cardSwitched} from '../../../store/session.slice';
+import {switchCard} from '../../../store/reads.api';
 import {Unread} from '../../parts/Loaded';
 import {Screen} from '../../parts/Screen';
 import {CardSwitch} from '../CardSwitch';
@@ -15,14 +15,14 @@ import {CardSwitch} from '../CardSwitch';
 export const NewCardScreen: FC = () => {
   const {t} = useWording();
   const {replace, goBack} = useStack();
-  const {dispatch} = useAppStore();
+  const store = useAppStore();
   const reading = useSummary();
   const summary = reading.data;
   const newCard = summary?.cards.find(card => card.blockedBy === 'issue');
 
   if (newCard) {
     const unblock = (
-      <CardSwitch card={newCard} move="unblock" onDone={() => dispatch(cardSwitched(newCard.cardId))}>
+      <CardSwitch card={newCard} move="unblock" onDone={() => switchCard(store, newCard.cardId)}>
         {(ask, isBusy) => <Button needsNetwork label={t('newCard.haveIt')} isBusy={isBusy} onPress={ask} />}
       </CardSwitch>
     );

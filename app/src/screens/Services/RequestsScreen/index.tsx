@@ -11,6 +11,7 @@ import {useStack} from '../../../navigation/routes';
 import {useWording} from '../../../providers/WordingProvider';
 import {Unread} from '../../parts/Loaded';
 import {Screen} from '../../parts/Screen';
+import {storyOf} from '../RequestOutcome';
 import {standingOf, useRequests} from '../requests';
 
 export const RequestsScreen: FC = () => {
@@ -29,9 +30,16 @@ export const RequestsScreen: FC = () => {
             <ListRow
               key={request.id}
               title={t(`request.type.${request.type}`)}
-              detail={`${day(indiaDate(request.createdAt))} · ${request.reference}`}
+              detail={[day(indiaDate(request.createdAt)), request.reference, request.rejection && storyOf({t}, request).text]
+                .filter(Boolean)
+                .join(' · ')}
               value={<StatusPill status={standingOf(request)} />}
-              valueDetail={request.promisedBy && isRequestOpen(request.status) ? t('requests.by', {date: day(request.promisedBy)}) : undefined}
+              valueDetail={
+                request.promisedBy && isRequestOpen(request.status)
+                  ? t(request.late ? 'requests.late' : 'requests.by', {date: day(request.promisedBy)})
+                  : undefined
+              }
+              valueDetailTone={request.late ? 'caution' : 'muted'}
               onPress={() => navigate('Request', {requestId: request.id})}
             />
           ))}
