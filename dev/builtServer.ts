@@ -7,14 +7,14 @@ import type {StandIns} from './outside/standIns';
 import {freePort} from './serve';
 import {DEV_SETTINGS, OUTSIDE_TOKEN} from './settings';
 
-type Options = {databaseUrl: string; standIns: Pick<StandIns, 'url' | 'smtpUrl'>; port?: number; settings?: Record<string, string>};
+type Options = {databaseUrl: string; standIns: Pick<StandIns, 'url' | 'smtpUrl'>; settings?: Record<string, string>};
 
 export type BuiltServer = {url: string; metricsUrl: string; process: ChildProcess; stop: (signal?: NodeJS.Signals) => Promise<number | null>};
 
 export const BUILT_MAIN = join(import.meta.dirname, '../server/dist/main.js');
 
-export const productionSettings = async ({databaseUrl, standIns, port, settings}: Options): Promise<Record<string, string>> => {
-  const PORT = String(port ?? (await freePort()));
+export const productionSettings = async ({databaseUrl, standIns, settings}: Options): Promise<Record<string, string>> => {
+  const PORT = String(await freePort());
   return {
     ...DEV_SETTINGS,
     PORT,

@@ -89,7 +89,13 @@ form {
   gap: 8px;
   margin: 4px 0;
 }
+section > form {
+  display: inline-flex;
+  margin: 8px 16px 0 0;
+  vertical-align: bottom;
+}
 form.stack {
+  width: 100%;
   flex-direction: column;
   align-items: stretch;
   margin-top: 20px;

@@ -44,7 +44,8 @@ export const addSamples = (bank: Bank): Sample[] => {
   const asha = add('Asha Rao', {openedOn: openingDate(12), holder: {mobile: '+915556543210'}});
   liveAYear(asha.account, seededChance(7));
   const {birthDate, ...card} = READY_TO_REGISTER;
-  const vikram = add('Vikram Singh', {due: rupees(5000), holder: {birthDate}, card: {...card, variant: 'Gold'}});
+  // The recent refund of ₹499 brings this to ₹5,000.
+  const vikram = add('Vikram Singh', {due: rupees(5499), holder: {birthDate}, card: {...card, variant: 'Gold'}});
   spendRecently(vikram.account);
   const farah = add('Farah Khan', {due: rupees(50_000)});
   spendRecently(openAccount(bank, farah.holder, {openedOn: openingDate(3), creditLimit: rupees(75_000), card: {variant: 'Classic'}}));

@@ -15,5 +15,6 @@ export default defineConfig({
   projects: [
     {name: 'phone', use: {viewport: {width: 390, height: 844}}},
     {name: 'desktop', use: {viewport: {width: 1440, height: 900}}},
+    {name: 'build', testMatch: 'build.ts'},
   ],
 });

@@ -1,3 +1,3 @@
 import config from './playwright.config';
 
-export default {...config, testMatch: 'screenshots.ts'};
+export default {...config, testMatch: 'screenshots.ts', projects: config.projects.filter(project => project.use)};

@@ -51,5 +51,8 @@ export const workerOptions = (deps: Deps, pgPool: pg.Pool): RunnerOptions => {
   };
 };
 
+/** Only when batching does the queue retry a job's bookkeeping. Otherwise a connection cut at that moment ends the process. */
+const BATCHING = {worker: {completeJobBatchDelay: 50, failJobBatchDelay: 50}};
+
 export const startWorker = (deps: Deps, pgPool: pg.Pool): Promise<Runner> =>
-  run({...workerOptions(deps, pgPool), concurrency: JOBS_AT_ONCE, crontab: CRONTAB});
+  run({...workerOptions(deps, pgPool), concurrency: JOBS_AT_ONCE, crontab: CRONTAB, preset: BATCHING});

@@ -39,13 +39,16 @@ export const write = (sheet: Sheet, text: string, x: number, y: number, pen: Pen
   sheet.text(text, pen.alignRight ? x - sheet.widthOfString(text) : x, y, {lineBreak: false});
 };
 
+/** Each word is shaped in the script of its first letter, so Devanagari joined onto Latin would get its vowel signs in the wrong place. */
+const scriptsApart = (text: string): string => text.replace(/(?<=[a-z][^\s\p{L}]*)(?=[\u0904-\u0939])/giu, ' ');
+
 /** Text that wraps at `width`. Returns where it ends. */
 export const wrap = (sheet: Sheet, text: string, x: number, y: number, width: number, pen: Pen = {}): number =>
   take(sheet, pen)
     .fillColor(pen.colour ?? INK.text)
-    .text(text, x, y, {width}).y;
+    .text(scriptsApart(text), x, y, {width}).y;
 
-export const wrappedHeight = (sheet: Sheet, text: string, width: number): number => take(sheet, {}).heightOfString(text, {width});
+export const wrappedHeight = (sheet: Sheet, text: string, width: number): number => take(sheet, {}).heightOfString(scriptsApart(text), {width});
 
 export const rule = (sheet: Sheet, y: number): void => {
   sheet
