@@ -36,5 +36,5 @@ export const startSourceServer = async ({db, log, standIns, place, appOrigins = 
     own => new Hono().use(cors({origin: appOrigins, maxAge: 600})).mount('/', createApp(depsAt(own)).fetch, {replaceRequest: false}),
     place,
   );
-  return {url, deps: depsAt(url), close: async () => void (await Promise.all([close(), given.printer.close()]))};
+  return {url, deps: depsAt(url), close: async () => void (await Promise.all([close(), given.printer.close(), given.mail.close()]))};
 };

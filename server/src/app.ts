@@ -1,5 +1,4 @@
 import {OpenAPIHono} from '@hono/zod-openapi';
-import {bodyLimit} from 'hono/body-limit';
 
 import {accountRoutes, openAccountRoutes, sessionGuard} from './accounts/routes';
 import {cardRoutes} from './cards/routes';
@@ -9,6 +8,7 @@ import {emiRoutes} from './emi/routes';
 import {answerError, invalidRequest, refuse} from './http/errors';
 import type {AppEnv} from './http/handlers';
 import {healthRoutes} from './http/health';
+import {limitBody} from './http/limitBody';
 import {mount} from './http/mount';
 import {observe} from './http/observe';
 import {shedLoad} from './http/shedLoad';
@@ -29,7 +29,7 @@ export const createApp = (deps: Deps): OpenAPIHono<AppEnv> => {
 
   app.route('/api/health', healthRoutes(deps));
   app.use('/api/*', shedLoad(deps), observe(deps));
-  app.post('/api/*', bodyLimit({maxSize: 16 * 1024, onError: c => refuse(c, 'too_large')}));
+  app.post('/api/*', limitBody);
 
   app.route('/', gatewayRoutes);
   mount(app, {...openAccountRoutes, ...openCodeRoutes});

@@ -28,7 +28,7 @@ const built = (path: string): string => join(import.meta.dirname, path);
 /** The job queue has connections of its own, so that its polling never makes a request wait. */
 const QUEUE_CONNECTIONS = 3;
 
-const connect = (settings: ServerSettings): Deps => {
+const connect = (settings: ServerSettings): Deps & {mail: ReturnType<typeof smtpConnector>} => {
   const log = createLog(settings.LOG_LEVEL, destination({sync: false}));
   const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
   const timeoutMs = settings.OUTSIDE_TIMEOUT_MS;
@@ -65,7 +65,7 @@ const serveUntilStopped = async (settings: ServerSettings): Promise<void> => {
   await Promise.race([stopped, worker.promise]);
   log.info('draining');
   await Promise.all([drain(server), drain(metricsServer), worker.stop()]);
-  await Promise.all([db.$client.end(), queuePool.end(), deps.printer.close()]);
+  await Promise.all([db.$client.end(), queuePool.end(), deps.printer.close(), deps.mail.close()]);
 };
 
 try {

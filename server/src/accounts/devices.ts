@@ -2,18 +2,17 @@ import {randomUUID} from 'node:crypto';
 
 import {and, eq, ne} from 'drizzle-orm';
 
-import {type Queryable, transaction} from '../database/connection';
-import {arg, prepared, preparedInsert} from '../database/prepared';
-import type {Handler} from '../http/handlers';
-import {notify} from '../notices/notify';
-import {audit} from '../operations/audit';
-import {spend, spendForAddress} from '../operations/budgets';
-import {Refusal} from '../refusal';
-import {digest, randomSecret} from '../secrets';
 import {refuseIfLocked} from './lockout';
 import {openSession} from './sessions';
 import {devices, type User, users} from './tables';
 import {ACCOUNT_NOTICES} from './wording';
+import {type Queryable, transaction} from '../database/connection';
+import {arg, prepared, preparedInsert} from '../database/prepared';
+import type {Handler} from '../http/handlers';
+import {spend, spendForAddress} from '../operations/budgets';
+import {recordEvent} from '../operations/events';
+import {Refusal} from '../refusal';
+import {digest, randomSecret} from '../secrets';
 
 const insertDevice = preparedInsert(devices);
 const findEnrolled = prepared('find_enrolled', db =>
@@ -35,15 +34,14 @@ export const enrolDevice: Handler<'POST /auth/devices'> = async (deps, session) 
       passwordVersion: session.passwordVersion,
       enrolledAt: new Date(),
     });
-    await audit(tx, 'device_enrolled', session);
-    await notify(tx, session, ACCOUNT_NOTICES.deviceEnrolled);
+    await recordEvent(tx, 'device_enrolled', session, ACCOUNT_NOTICES.deviceEnrolled);
   });
   return {deviceId, secret};
 };
 
 export const removeDevice: Handler<'POST /auth/devices/:deviceId/remove'> = async ({db}, session, {deviceId}) => {
   const {rowCount} = await db.delete(devices).where(and(eq(devices.id, deviceId), eq(devices.userId, session.userId)));
-  if (rowCount) await audit(db, 'device_removed', session);
+  if (rowCount) await recordEvent(db, 'device_removed', session);
   return {};
 };
 
@@ -52,7 +50,7 @@ export const unlock: Handler<'POST /auth/unlock'> = async (deps, visitor, {devic
   const [enrolled] = await findEnrolled(deps.db, {deviceId, secretHash: digest(secret)});
   if (!enrolled) throw new Refusal('device_not_enrolled');
   await refuseIfLocked(deps.db, enrolled.user.id);
-  await audit(deps.db, 'unlocked', {cardholderId: enrolled.user.cardholderId, address: visitor.address});
+  await recordEvent(deps.db, 'unlocked', {cardholderId: enrolled.user.cardholderId, address: visitor.address});
   return openSession(deps.db, enrolled.user);
 };
 

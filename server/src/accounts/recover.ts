@@ -1,17 +1,16 @@
 import type {Received} from '@saakh/core/api';
 
+import type {User} from './tables';
+import {issueTicket} from './tickets';
 import {startChallenge} from '../codes/sendCode';
 import {withCode} from '../codes/withCode';
 import type {Deps} from '../deps';
-import type {Handler} from '../http/handlers';
-import {notify} from '../notices/notify';
-import {audit} from '../operations/audit';
-import {spend, spendForAddress} from '../operations/budgets';
-import {keyedDigest} from '../secrets';
-import type {User} from './tables';
-import {issueTicket} from './tickets';
 import {findUserNamed, findUserOf, userOf} from './users';
 import {userNameNotice} from './wording';
+import type {Handler} from '../http/handlers';
+import {spend, spendForAddress} from '../operations/budgets';
+import {recordEvent} from '../operations/events';
+import {keyedDigest} from '../secrets';
 
 const findClaimedUser = async (deps: Deps, claim: Received<'POST /auth/recover'>): Promise<User | undefined> => {
   if (claim.forgot === 'password') return findUserNamed(deps.db, claim.userName);
@@ -37,8 +36,7 @@ export const startRecovery: Handler<'POST /auth/recover'> = async (deps, visitor
 export const revealUserName: Handler<'POST /auth/recover/user-name'> = (deps, {address}, confirmation) =>
   withCode(deps, confirmation, {purpose: 'recover', forgot: 'user_name'}, async (tx, owner) => {
     const {userName} = await userOf(tx, owner);
-    await audit(tx, 'user_name_recovered', {...owner, address});
-    await notify(tx, owner, userNameNotice(userName));
+    await recordEvent(tx, 'user_name_recovered', {...owner, address}, userNameNotice(userName));
     return {userName};
   });
 

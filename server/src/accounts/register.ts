@@ -1,12 +1,3 @@
-import {startChallenge} from '../codes/sendCode';
-import {withCode} from '../codes/withCode';
-import {transaction} from '../database/connection';
-import {preparedInsert} from '../database/prepared';
-import type {Handler} from '../http/handlers';
-import {notify} from '../notices/notify';
-import {audit} from '../operations/audit';
-import {spend, spendForAddress} from '../operations/budgets';
-import {Refusal} from '../refusal';
 import {takeOverDevice} from './devices';
 import {hashPassword} from './passwords';
 import {openSession} from './sessions';
@@ -14,6 +5,14 @@ import {users} from './tables';
 import {holderOfTicket, issueTicket, spendTicket} from './tickets';
 import {findUserOf, maskedContacts, newUser} from './users';
 import {ACCOUNT_NOTICES} from './wording';
+import {startChallenge} from '../codes/sendCode';
+import {withCode} from '../codes/withCode';
+import {transaction} from '../database/connection';
+import {preparedInsert} from '../database/prepared';
+import type {Handler} from '../http/handlers';
+import {spend, spendForAddress} from '../operations/budgets';
+import {recordEvent} from '../operations/events';
+import {Refusal} from '../refusal';
 
 const insertUser = preparedInsert(users);
 
@@ -48,8 +47,7 @@ export const completeRegistration: Handler<'POST /register/complete'> = async (d
     await spendTicket(tx, 'register', ticket);
     if (!(await insertUser(tx, user))) throw new Refusal((await findUserOf(tx, owner)) ? 'already_registered' : 'user_name_taken');
     await takeOverDevice(tx, user, deviceId);
-    await audit(tx, 'registered', {...owner, address});
-    await notify(tx, owner, ACCOUNT_NOTICES.registered);
+    await recordEvent(tx, 'registered', {...owner, address}, ACCOUNT_NOTICES.registered);
     return openSession(tx, user);
   });
 };

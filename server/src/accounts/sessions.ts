@@ -1,29 +1,39 @@
 import {SESSION} from '@saakh/core';
 import type {SessionGrant} from '@saakh/core/api';
-import {and, eq, gt, sql} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 
 import {inSeconds} from '../clock';
 import type {Queryable} from '../database/connection';
 import {arg, prepared, preparedInsert} from '../database/prepared';
 import type {Session, Visitor} from '../deps';
 import type {Handler} from '../http/handlers';
-import {audit} from '../operations/audit';
+import {recordEvent} from '../operations/events';
 import {Refusal} from '../refusal';
 import {digest, randomSecret} from '../secrets';
 import {sessions, type User, users} from './tables';
 import {profileOf} from './users';
+import {batched} from '../database/batched';
 
-const sessionColumns = {userId: users.id, cardholderId: users.cardholderId, passwordVersion: users.passwordVersion, expiresAt: sessions.expiresAt};
+const sessionColumns = {
+  tokenHash: sessions.tokenHash,
+  userId: users.id,
+  cardholderId: users.cardholderId,
+  passwordVersion: users.passwordVersion,
+  expiresAt: sessions.expiresAt,
+};
 const ofItsUser = and(eq(users.id, sessions.userId), eq(users.passwordVersion, sessions.passwordVersion));
-const isLive = and(eq(sessions.tokenHash, arg('tokenHash')), gt(sessions.expiresAt, arg('now')));
+const byToken = {tokenHash: sessions.tokenHash};
+const isLive = sql`${sessions.expiresAt} > all(${arg('now')})`;
 
-const readSession = prepared('read_session', db => db.select(sessionColumns).from(sessions).innerJoin(users, ofItsUser).where(isLive));
-const extendSession = prepared('extend_session', db =>
+const readSession = batched('read_sessions', byToken, (db, matches) =>
+  db.select(sessionColumns).from(sessions).innerJoin(users, ofItsUser).where(and(matches, isLive)),
+);
+const extendSession = batched('extend_sessions', byToken, (db, matches) =>
   db
     .update(sessions)
-    .set({expiresAt: sql`least(${arg('idleUntil')}, ${sessions.createdAt} + make_interval(secs => ${SESSION.longestSeconds}))`})
+    .set({expiresAt: sql`least((${arg('idleUntil')}::timestamptz[])[1], ${sessions.createdAt} + make_interval(secs => ${SESSION.longestSeconds}))`})
     .from(users)
-    .where(and(ofItsUser, isLive))
+    .where(and(ofItsUser, matches, isLive))
     .returning(sessionColumns),
 );
 const insertSession = preparedInsert(sessions);
@@ -45,13 +55,16 @@ export const openSession = async (db: Queryable, user: User): Promise<SessionGra
 export const sessionOf = async (db: Queryable, {token, address}: Visitor, {isActivity}: {isActivity: boolean}): Promise<Session> => {
   if (!token) throw new Refusal('session_ended');
   const tokenHash = digest(token);
-  const [session] = await (isActivity ? extendSession : readSession)(db, {tokenHash, now: new Date(), idleUntil: inSeconds(SESSION.idleSeconds)});
+  const now = new Date();
+  const [session] = await (isActivity
+    ? extendSession(db, {tokenHash, now, idleUntil: inSeconds(SESSION.idleSeconds)})
+    : readSession(db, {tokenHash, now}));
   if (!session) throw new Refusal('session_ended');
-  return {...session, tokenHash, address};
+  return {address, ...session};
 };
 
 export const signOut: Handler<'POST /auth/logout'> = async ({db}, session) => {
   await deleteSession(db, session);
-  await audit(db, 'signed_out', session);
+  await recordEvent(db, 'signed_out', session);
   return {};
 };

@@ -1,9 +1,5 @@
 import {and, eq} from 'drizzle-orm';
 
-import {type Queryable, transaction} from '../database/connection';
-import type {Handler} from '../http/handlers';
-import {notify} from '../notices/notify';
-import {audit} from '../operations/audit';
 import {spend} from '../operations/budgets';
 import {Refusal} from '../refusal';
 import {hashPassword, inHashingSlot, matchesPassword} from './passwords';
@@ -11,6 +7,9 @@ import {devices, sessions, type User, users} from './tables';
 import {holderOfTicket, spendTicket} from './tickets';
 import {userOf} from './users';
 import {ACCOUNT_NOTICES} from './wording';
+import {type Queryable, transaction} from '../database/connection';
+import type {Handler} from '../http/handlers';
+import {recordEvent} from '../operations/events';
 
 /** Ends every session and device. False if the password changed after `user` was read. */
 const replacePassword = async (tx: Queryable, user: User, passwordHash: string): Promise<boolean> => {
@@ -28,8 +27,7 @@ export const resetPassword: Handler<'POST /auth/recover/password'> = async ({db}
   return transaction(db, async tx => {
     await spendTicket(tx, 'reset_password', ticket);
     if (!(await replacePassword(tx, await userOf(tx, owner), passwordHash))) throw new Refusal('busy');
-    await audit(tx, 'password_reset', {...owner, address});
-    await notify(tx, owner, ACCOUNT_NOTICES.passwordReset);
+    await recordEvent(tx, 'password_reset', {...owner, address}, ACCOUNT_NOTICES.passwordReset);
     return {};
   });
 };
@@ -45,8 +43,7 @@ export const changePassword: Handler<'POST /auth/password'> = async (deps, sessi
       .update(sessions)
       .set({passwordVersion: user.passwordVersion + 1})
       .where(eq(sessions.tokenHash, session.tokenHash));
-    await audit(tx, 'password_changed', session);
-    await notify(tx, session, ACCOUNT_NOTICES.passwordChanged);
+    await recordEvent(tx, 'password_changed', session, ACCOUNT_NOTICES.passwordChanged);
     return {};
   });
 };

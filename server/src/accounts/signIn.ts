@@ -1,5 +1,3 @@
-import type {Handler} from '../http/handlers';
-import {audit} from '../operations/audit';
 import {spendForAddress} from '../operations/budgets';
 import {keyedDigest} from '../secrets';
 import {takeOverDevice} from './devices';
@@ -7,6 +5,8 @@ import {clearTries, countTry} from './lockout';
 import {inHashingSlot, matchesPassword} from './passwords';
 import {openSession} from './sessions';
 import {findUserNamed} from './users';
+import type {Handler} from '../http/handlers';
+import {recordEvent} from '../operations/events';
 
 export const signIn: Handler<'POST /auth/login'> = async (deps, visitor, {userName, password, deviceId}) => {
   const {db, settings} = deps;
@@ -21,9 +21,9 @@ export const signIn: Handler<'POST /auth/login'> = async (deps, visitor, {userNa
 
   const who = {cardholderId: user?.cardholderId, address: visitor.address};
   if (!user || !matches) {
-    await audit(db, ifWrong.code === 'locked' ? 'sign_in_locked' : 'sign_in_failed', who);
+    await recordEvent(db, ifWrong.code === 'locked' ? 'sign_in_locked' : 'sign_in_failed', who);
     throw ifWrong;
   }
-  await Promise.all([clearTries(db, user.id), takeOverDevice(db, user, deviceId), audit(db, 'signed_in', who)]);
+  await Promise.all([clearTries(db, user.id), takeOverDevice(db, user, deviceId), recordEvent(db, 'signed_in', who)]);
   return openSession(db, user);
 };

@@ -1,4 +1,4 @@
-import type {Notice} from '../notices/notify';
+import type {Notice} from '../operations/events';
 
 export const ACCOUNT_NOTICES = {
   registered: {subject: 'You are registered on Saakh', text: 'Your credit card is now registered on Saakh.'},

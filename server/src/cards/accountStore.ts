@@ -1,5 +1,6 @@
 import {and, eq, sql} from 'drizzle-orm';
 
+import {batched} from '../database/batched';
 import type {Queryable} from '../database/connection';
 import {arg, prepared} from '../database/prepared';
 import type {Deps, Owner} from '../deps';
@@ -9,9 +10,14 @@ import type {CardAccount} from '../ports/cardSystem';
 const isOwners = eq(cardAccounts.cardholderId, arg('cardholderId'));
 const latest = {cardholderId: arg('cardholderId'), version: arg('version'), summary: arg('summary'), asOf: arg('asOf')};
 
-const selectAccounts = prepared('select_accounts', db => db.select().from(cardAccounts).where(isOwners));
-const selectVersions = prepared('select_account_versions', db =>
-  db.select({accountId: cardAccounts.accountId, version: cardAccounts.version}).from(cardAccounts).where(isOwners),
+const byHolder = {cardholderId: cardAccounts.cardholderId};
+
+const selectAccounts = batched('select_accounts', byHolder, (db, matches) => db.select().from(cardAccounts).where(matches));
+const selectVersions = batched('select_account_versions', byHolder, (db, matches) =>
+  db
+    .select({...byHolder, accountId: cardAccounts.accountId, version: cardAccounts.version})
+    .from(cardAccounts)
+    .where(matches),
 );
 const upsertAccount = prepared('upsert_account', db =>
   db

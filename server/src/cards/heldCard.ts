@@ -34,7 +34,7 @@ export const findStoredCard = async ({db}: Deps, owner: Owner, cardId: string | 
   const accounts = rows.map(row => row.summary);
   const held = choose(accounts, cardId);
   const stored = rows.find(row => row.summary === held?.account);
-  return held && stored && {...held, stored};
+  return held && stored && {stored, ...held};
 };
 
 /** For work that needs to know whose card it is, and not its present figures. Asks the card system only about a card not seen before. */

@@ -20,13 +20,13 @@ export const readSummary: Handler<'GET /card'> = async (deps, session, {cardId})
   const {accountId, version, cards, ...figures} = held.account;
   const {open, beingApplied} = await paymentsUnderWay(deps.db, session, accountId, asOf);
   return {
-    ...describeCard(held.card),
-    ...figures,
     maskedNumber: maskCardNumber(held.card.lastFour),
     cards: held.cards.map(describeCard),
     openPayment: open ? describePayment(open) : null,
     beingApplied,
     asOf: asOf.toISOString(),
     bankResponding: live !== undefined,
+    ...describeCard(held.card),
+    ...figures,
   };
 };

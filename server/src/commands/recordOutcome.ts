@@ -2,13 +2,11 @@ import {isRequestOpen} from '@saakh/core';
 import {and, eq, sql} from 'drizzle-orm';
 
 import {HOUR, inSeconds} from '../clock';
-import {transaction} from '../database/connection';
 import {arg, prepared} from '../database/prepared';
 import type {Deps} from '../deps';
 import {type CommandRow, commands, isConfirming} from './tables';
 import {commandNotice} from './wording';
-import {notify} from '../notices/notify';
-import {audit} from '../operations/audit';
+import {EVENT_RECORDED, eventOf} from '../operations/events';
 import type {CommandRecord} from '../ports/cardCommands';
 
 /** The card system's record, or, with no version, our own finding that the command never arrived. */
@@ -27,7 +25,8 @@ const replaceIfUnchanged = prepared('record_outcome', db =>
       timeline: arg('timeline'),
       nextReadAt: arg('nextReadAt'),
     })
-    .where(and(isThis, eq(commands.status, arg('statusWas')), sql`${commands.bankVersion} is not distinct from ${arg('versionWas')}`)),
+    .where(and(isThis, eq(commands.status, arg('statusWas')), sql`${commands.bankVersion} is not distinct from ${arg('versionWas')}`))
+    .returning({EVENT_RECORDED}),
 );
 
 const isNews = (command: CommandRow, {version}: Outcome): boolean =>
@@ -54,17 +53,9 @@ export const recordOutcome = async (
   const isMilestone = isConfirming(before) || (status !== before.status && !isRequestOpen(status));
   const isRefusedOnScreen = holderIsWaiting && status === 'rejected';
 
-  const overtakenBy = await transaction(deps.db, async tx => {
-    const {rowCount} = await replaceIfUnchanged(tx, {
-      ...after,
-      timeline: JSON.stringify(timeline),
-      statusWas: before.status,
-      versionWas: before.bankVersion,
-    });
-    if (!rowCount) return (await reread(tx, before))[0];
-    await audit(tx, `${after.type}_${status}`, after);
-    if (isMilestone && !isRefusedOnScreen) await notify(tx, after, commandNotice(after));
-    return undefined;
-  });
+  const {event} = eventOf(`${after.type}_${status}`, after, isMilestone && !isRefusedOnScreen ? commandNotice(after) : undefined);
+  const was = {statusWas: before.status, versionWas: before.bankVersion};
+  const replaced = await replaceIfUnchanged(deps.db, {...after, ...was, event, timeline: JSON.stringify(timeline)});
+  const [overtakenBy] = replaced.length > 0 ? [] : await reread(deps.db, before);
   return overtakenBy ? recordOutcome(deps, overtakenBy, outcome, {holderIsWaiting}) : after;
 };

@@ -7,7 +7,7 @@ import {and, eq} from 'drizzle-orm';
 import {storeAccount} from '../cards/accountStore';
 import {type HeldCard, refuseUnlessAllowed, storedCard} from '../cards/heldCard';
 import {inSeconds} from '../clock';
-import {arg, prepared} from '../database/prepared';
+import {batched} from '../database/batched';
 import type {Deps, Owner, Session} from '../deps';
 import {spend} from '../operations/budgets';
 import type {Instruction} from '../ports/cardCommands';
@@ -32,11 +32,8 @@ type Order = {
 
 const DEADLINE_SECONDS = 15;
 
-const byKey = prepared('command_by_key', db =>
-  db
-    .select()
-    .from(commands)
-    .where(and(eq(commands.cardholderId, arg('cardholderId')), eq(commands.idempotencyKey, arg('idempotencyKey')))),
+const byKey = batched('commands_by_key', {cardholderId: commands.cardholderId, idempotencyKey: commands.idempotencyKey}, (db, matches) =>
+  db.select().from(commands).where(matches),
 );
 
 const asked = ({type, request, choices = {}}: Order): Pick<CommandRow, 'type' | 'cardId' | 'idempotencyKey' | 'txnId' | 'charge' | 'choices'> => ({
@@ -65,8 +62,8 @@ const storeAndSend = async (deps: Deps, session: Session, order: Order): Promise
 
   const deadline = inSeconds(DEADLINE_SECONDS);
   const command: CommandRow = {
-    ...asked(order),
     id,
+    ...asked(order),
     purchase,
     deadline,
     reference: newReference(order.type === 'emi' ? 'EMI' : 'SR'),

@@ -3,10 +3,10 @@ import type {CodeIntent, Confirmation} from '@saakh/core/api';
 import {and, eq} from 'drizzle-orm';
 
 import {withCode} from '../codes/withCode';
-import {type Queryable, transaction} from '../database/connection';
-import {arg, prepared, preparedInsert} from '../database/prepared';
+import type {Queryable} from '../database/connection';
+import {arg, prepared, wholeRow} from '../database/prepared';
 import type {Deps, Session} from '../deps';
-import {audit} from '../operations/audit';
+import {EVENT_RECORDED, eventOf} from '../operations/events';
 import {Refusal} from '../refusal';
 import {readBack} from './readBack';
 import {type CommandRow, commands, isStillOpen} from './tables';
@@ -16,7 +16,9 @@ export type CodeCheck = {confirmation: Confirmation; intent: CodeIntent};
 /** What it means when a unique index turns a command away. */
 const CLASHES: Partial<Record<CommandRow['type'], ErrorCode>> = {emi: 'already_converted', dispute: 'dispute_open', replacement: 'replacement_open'};
 
-const insertCommand = preparedInsert(commands);
+const insertCommand = prepared('insert_command', db =>
+  db.insert(commands).values(wholeRow(commands)).onConflictDoNothing().returning({EVENT_RECORDED}),
+);
 const openOfType = prepared('open_commands_of_type', db =>
   db
     .select()
@@ -28,11 +30,11 @@ const openOfType = prepared('open_commands_of_type', db =>
 export const storeIntent = async (deps: Deps, {cardholderId, address}: Session, command: CommandRow, code: CodeCheck | undefined): Promise<void> => {
   const clash = CLASHES[command.type];
   const insert = async (tx: Queryable): Promise<void> => {
-    if (!(await insertCommand(tx, command))) throw new Refusal(clash ?? 'key_reused');
-    await audit(tx, `${command.type}_asked`, {...command, address});
+    const inserted = await insertCommand(tx, {...command, ...eventOf(`${command.type}_asked`, {...command, address})});
+    if (inserted.length === 0) throw new Refusal(clash ?? 'key_reused');
   };
   const store = (): Promise<void> =>
-    code ? withCode(deps, code.confirmation, {...code.intent, cardholderId, cardId: command.cardId}, insert) : transaction(deps.db, insert);
+    code ? withCode(deps, code.confirmation, {...code.intent, cardholderId, cardId: command.cardId}, insert) : insert(deps.db);
 
   await store().catch(async (error: unknown) => {
     if (!(error instanceof Refusal) || error.code !== clash) throw error;

@@ -69,3 +69,5 @@ export const commands = pgTable(
 export type CommandRow = typeof commands.$inferSelect;
 
 export const isConfirming = ({bankVersion, status}: CommandRow): boolean => bankVersion === null && status === 'submitted';
+
+export const BY_OWN_ACCOUNT = {cardholderId: commands.cardholderId, accountId: commands.accountId};

@@ -1,7 +1,7 @@
 import {chargeTotal, ERRORS, formatDate, formatRupees} from '@saakh/core';
 
 import type {CommandRow} from './tables';
-import type {Notice} from '../notices/notify';
+import type {Notice} from '../operations/events';
 
 const WORDS: Record<CommandRow['type'], {request: string; done: string}> = {
   block: {request: 'request to block your card', done: 'Your card is blocked'},

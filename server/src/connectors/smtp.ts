@@ -4,9 +4,17 @@ import type {Mail} from '../ports/mail';
 
 const TIMEOUT_MS = 10_000;
 
-export const smtpConnector = (url: string, from: {name: string; address: string}): Mail => {
-  const transport = createTransport({url, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS});
+export const smtpConnector = (url: string, from: {name: string; address: string}): Mail & {close: () => void} => {
+  const transport = createTransport({
+    url,
+    pool: true,
+    maxConnections: 10,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
   return {
+    close: () => transport.close(),
     send: async letter => {
       await transport.sendMail({...letter, from});
     },

@@ -4,8 +4,8 @@ import {and, eq, isNull} from 'drizzle-orm';
 
 import {storedCard} from '../cards/heldCard';
 import {readBack} from '../commands/readBack';
-import {type CommandRow, commands, isConfirming} from '../commands/tables';
-import {arg, prepared} from '../database/prepared';
+import {BY_OWN_ACCOUNT, type CommandRow, commands, isConfirming} from '../commands/tables';
+import {batched} from '../database/batched';
 import type {Handler} from '../http/handlers';
 
 const ORDER: PlanStatus[] = ['active', 'requested', 'rejected', 'closed'];
@@ -42,25 +42,18 @@ export const planOfCommand = (command: CommandRow): EmiPlan => {
   };
 };
 
-const unanswered = prepared('unanswered_conversions', db =>
+const unanswered = batched('unanswered_conversions', BY_OWN_ACCOUNT, (db, matches) =>
   db
     .select()
     .from(commands)
-    .where(
-      and(
-        eq(commands.cardholderId, arg('cardholderId')),
-        eq(commands.accountId, arg('accountId')),
-        eq(commands.type, 'emi'),
-        isNull(commands.bankVersion),
-      ),
-    ),
+    .where(and(matches, eq(commands.type, 'emi'), isNull(commands.bankVersion))),
 );
 
 /** The card system's plans, and any conversion of ours that it has not acknowledged. */
 export const listPlans: Handler<'GET /emi'> = async (deps, {cardholderId}, {cardId}) => {
   const {accountId} = (await storedCard(deps, {cardholderId}, cardId)).account;
   const ours = await readBack(deps, await unanswered(deps.db, {cardholderId, accountId}));
-  const banks = (await deps.cardSystem.listPlans({accountId})).plans.map(plan => ({...plan, confirming: false}));
+  const banks = (await deps.cardSystem.listPlans({accountId})).plans.map(plan => ({confirming: false, ...plan}));
   const plans = [...banks, ...ours.filter(command => !banks.some(plan => plan.id === command.id)).map(planOfCommand)];
   return {plans: plans.sort((a, b) => ORDER.indexOf(a.status) - ORDER.indexOf(b.status) || Date.parse(b.createdAt) - Date.parse(a.createdAt))};
 };

@@ -15,7 +15,7 @@ export const observe =
     const started = performance.now();
     const requestId = randomUUID();
     const {incoming, outgoing} = c.env;
-    outgoing.setHeader('x-request-id', requestId).setHeader('cache-control', 'no-store');
+    outgoing.setHeader('x-request-id', requestId).setHeader('cache-control', 'no-store').setHeader('x-content-type-options', 'nosniff');
     c.set('requestId', requestId);
     c.set('deps', guardPorts(deps, requestId));
     c.set('visitor', {

@@ -9,16 +9,21 @@ export type JobPayloads = {
   sendNotice: {cardholderId: string; channel: 'mail' | 'sms'; subject: string; text: string};
 };
 
+export type Job = {name: string; payload: object; key?: string; priority: number};
+
 /** Lower runs first: money never waits behind mail. */
 const PRIORITIES: Record<keyof JobPayloads, number> = {creditPayment: -1, syncHistory: 1, sendNotice: 2};
 
-const addJob = prepared('add_job', db =>
-  db
-    .select({id: sql`id`})
-    .from(sql`graphile_worker.add_job(${arg('name')}, ${arg('payload')}, job_key => ${arg('key')}, priority => ${arg('priority')})`),
-);
+/** Queueing a `key` again replaces the job that has it, even one that a dead worker holds. */
+export const job = <Name extends keyof JobPayloads>(name: Name, payload: JobPayloads[Name], key?: string): Job => ({
+  name,
+  payload,
+  key: key && `${name}:${key}`,
+  priority: PRIORITIES[name],
+});
 
-/** Inside a transaction, the job commits with it. Adding a `key` again replaces the job that has it, even one that a dead worker holds. */
-export const enqueue = async <Name extends keyof JobPayloads>(db: Queryable, name: Name, payload: JobPayloads[Name], key?: string): Promise<void> => {
-  await addJob(db, {name, payload, key: key && `${name}:${key}`, priority: PRIORITIES[name]});
+const addJob = prepared('add_job', db => db.select({done: sql`true`}).from(sql`enqueue(${arg('queued')})`));
+
+export const enqueue = async (db: Queryable, queued: Job): Promise<void> => {
+  await addJob(db, {queued});
 };

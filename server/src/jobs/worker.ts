@@ -3,7 +3,7 @@ import type pg from 'pg';
 
 import {sweepCommands} from '../commands/readBack';
 import type {Deps} from '../deps';
-import {sendNotice} from '../notices/notify';
+import {sendNotice} from '../notices/sendNotice';
 import {sendReminders} from '../notices/sendReminders';
 import {cleanUp} from '../operations/cleanUp';
 import {describeError} from '../operations/log';

@@ -1,7 +1,7 @@
 import {daysBetween, formatDate, formatRupees, indiaTime} from '@saakh/core';
 import {and, eq, gte, inArray, isNull, or} from 'drizzle-orm';
 
-import {sendNotice} from './notify';
+import {sendNotice} from './sendNotice';
 import {reminders} from './tables';
 import {users} from '../accounts/tables';
 import {preparedInsert} from '../database/prepared';

@@ -3,7 +3,7 @@ import {and, eq} from 'drizzle-orm';
 import {arg, prepared} from '../database/prepared';
 import type {Deps} from '../deps';
 import {isUncredited, payments} from './tables';
-import type {JobPayloads} from '../jobs/enqueue';
+import {type Job, job, type JobPayloads} from '../jobs/enqueue';
 
 const isWaiting = and(eq(payments.id, arg('paymentId')), isUncredited);
 const findWaiting = prepared('find_uncredited', db => db.select().from(payments).where(isWaiting));
@@ -13,6 +13,8 @@ const markCredited = prepared('mark_credited', db =>
     .set({creditedAt: arg('now')})
     .where(isWaiting),
 );
+
+export const creditJob = (paymentId: string): Job => job('creditPayment', {paymentId}, paymentId);
 
 /** Safe to repeat: the card system credits each payment id once. */
 export const creditPayment = async ({db, cardSystem}: Deps, {paymentId}: JobPayloads['creditPayment']): Promise<void> => {

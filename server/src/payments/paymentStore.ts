@@ -1,6 +1,6 @@
 import {isPaymentOpen, type Paise, sum} from '@saakh/core';
 import type {Payment} from '@saakh/core/api';
-import {and, eq, gte} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 
 import {secondsSince} from '../clock';
 import type {Queryable} from '../database/connection';
@@ -8,6 +8,7 @@ import {arg, prepared} from '../database/prepared';
 import type {Owner} from '../deps';
 import {Refusal} from '../refusal';
 import {countedFrom, isNotFailed, type PaymentRow, payments} from './tables';
+import {batched} from '../database/batched';
 
 const isOwners = eq(payments.cardholderId, arg('cardholderId'));
 
@@ -23,11 +24,11 @@ const byReference = prepared('payment_by_reference', db =>
     .from(payments)
     .where(eq(payments.reference, arg('reference'))),
 );
-const underWay = prepared('payments_under_way', db =>
+const underWay = batched('payments_under_way', {cardholderId: payments.cardholderId, accountId: payments.accountId}, (db, matches) =>
   db
     .select()
     .from(payments)
-    .where(and(isOwners, eq(payments.accountId, arg('accountId')), isNotFailed, gte(countedFrom, arg('asOf')))),
+    .where(and(matches, isNotFailed, sql`${countedFrom} >= any(${arg('asOf')})`)),
 );
 
 export const ownPayment = async (db: Queryable, {cardholderId}: Owner, paymentId: string): Promise<PaymentRow> => {
@@ -45,7 +46,7 @@ export const paymentsUnderWay = async (
   accountId: string,
   asOf: Date,
 ): Promise<{open?: PaymentRow; beingApplied: Paise}> => {
-  const rows = await underWay(db, {cardholderId, accountId, asOf});
+  const rows = (await underWay(db, {cardholderId, accountId, asOf})).filter(({creditedAt}) => !creditedAt || creditedAt >= asOf);
   return {open: rows.find(row => isPaymentOpen(row.status)), beingApplied: sum(rows.map(row => (row.status === 'success' ? row.amount : 0)))};
 };
 

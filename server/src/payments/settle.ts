@@ -1,12 +1,10 @@
 import {chargeTotal, formatRupees, isPaymentOpen} from '@saakh/core';
-import {and, eq, ne} from 'drizzle-orm';
+import {and, eq, getTableColumns, ne} from 'drizzle-orm';
 
-import {transaction} from '../database/connection';
 import {arg, prepared} from '../database/prepared';
 import type {Deps} from '../deps';
-import {enqueue} from '../jobs/enqueue';
-import {notify} from '../notices/notify';
-import {audit} from '../operations/audit';
+import {creditJob} from './creditPayment';
+import {EVENT_RECORDED, eventOf} from '../operations/events';
 import type {GatewayOrder} from '../ports/gateway';
 import {Refusal} from '../refusal';
 import {ownPayment} from './paymentStore';
@@ -31,24 +29,18 @@ const toSuccess = prepared('payment_to_success', db =>
     .update(payments)
     .set({status: 'success', gatewayRef, settledAt, nextEnquiryAt: null})
     .where(and(isThis, ne(payments.status, 'success')))
-    .returning(),
+    .returning({...getTableColumns(payments), EVENT_RECORDED}),
 );
 
-const succeed = ({db}: Deps, id: string, order: GatewayOrder): Promise<PaymentRow | undefined> =>
-  transaction(db, async tx => {
-    const [payment] = await toSuccess(tx, {id, gatewayRef: order.gatewayRef, settledAt: new Date(order.capturedAt ?? Date.now())});
-    if (!payment) return undefined;
-    await enqueue(tx, 'creditPayment', {paymentId: id}, id);
-    await audit(tx, 'payment_received', payment);
-    await notify(tx, payment, {
-      subject: 'We received your payment',
-      text: `We received ${formatRupees(payment.amount)} for your card ending ${payment.lastFour}. The reference is ${payment.reference}.`,
-    });
-    return payment;
-  });
+const succeed = async ({db}: Deps, payment: PaymentRow, order: GatewayOrder): Promise<PaymentRow | undefined> => {
+  const {id, amount, lastFour, reference} = payment;
+  const text = `We received ${formatRupees(amount)} for your card ending ${lastFour}. The reference is ${reference}.`;
+  const {event} = eventOf('payment_received', payment, {subject: 'We received your payment', text}, creditJob(id));
+  return (await toSuccess(db, {id, event, gatewayRef: order.gatewayRef, settledAt: new Date(order.capturedAt ?? Date.now())}))[0];
+};
 
 const move = async (deps: Deps, payment: PaymentRow, order: GatewayOrder | null): Promise<PaymentRow | undefined> => {
-  if (order?.status === 'success') return payment.status === 'success' ? payment : succeed(deps, payment.id, order);
+  if (order?.status === 'success') return payment.status === 'success' ? payment : succeed(deps, payment, order);
   const change = {id: payment.id, gatewayRef: order?.gatewayRef ?? payment.gatewayRef, settledAt: new Date()};
   if (order?.status === 'created' || order?.status === 'pending')
     return payment.status === 'initiated' ? (await toPending(deps.db, change))[0] : payment;

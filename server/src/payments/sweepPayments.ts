@@ -2,6 +2,7 @@ import {and, eq, lte, ne} from 'drizzle-orm';
 
 import {DAY, HOUR, inSeconds, secondsSince} from '../clock';
 import type {Deps} from '../deps';
+import {creditJob} from './creditPayment';
 import {enquire} from './settle';
 import {isUncredited, type PaymentRow, payments} from './tables';
 import {enqueue} from '../jobs/enqueue';
@@ -27,7 +28,7 @@ const followUp = async (deps: Deps, due: PaymentRow): Promise<void> => {
 export const sweepPayments = async (deps: Deps): Promise<void> => {
   const {db} = deps;
   const uncredited = await db.select({id: payments.id}).from(payments).where(isUncredited).orderBy(payments.settledAt).limit(SWEEP_SIZE);
-  for (const {id} of uncredited) await enqueue(db, 'creditPayment', {paymentId: id}, id);
+  for (const {id} of uncredited) await enqueue(db, creditJob(id));
 
   const due = await db.select().from(payments).where(lte(payments.nextEnquiryAt, new Date())).orderBy(payments.nextEnquiryAt).limit(SWEEP_SIZE);
   await forEach(deps, due, followUp);

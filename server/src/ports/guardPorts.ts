@@ -1,5 +1,4 @@
 import type {ErrorCode} from '@saakh/core';
-import pTimeout, {TimeoutError} from 'p-timeout';
 
 import type {Deps} from '../deps';
 import {describeError} from '../operations/log';
@@ -13,31 +12,44 @@ import {smsOperations} from './sms';
 /** Under the app's own 20 seconds, so that it always hears why. */
 const ALL_CALLS_MS = 14_000;
 
+class TimedOut extends Error {}
+
+const within = <Result>(ms: number, call: () => Promise<Result>): Promise<Result> =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new TimedOut()), Math.max(0, ms));
+    if (ms > 0)
+      void call()
+        .then(resolve, reject)
+        .then(() => clearTimeout(timer));
+  });
+
 /**
  * The deps for one request, or one piece of background work. Its outside calls share a deadline, their replies are checked,
  * and whatever goes wrong becomes that system's refusal.
  */
-export const guardPorts = (deps: Deps, requestId?: string): Deps => {
+export const guardPorts = ({settings, db, printer, log, metrics, cardSystem, gateway, sms, mail}: Deps, requestId?: string): Deps => {
   const deadline = performance.now() + ALL_CALLS_MS;
 
   const guard = <Table extends Operations>(system: string, operations: Table, port: Port<Table>, refusal: ErrorCode): Port<Table> =>
     portOf(operations, (operation, {output}) => async input => {
       try {
-        const milliseconds = Math.min(deps.settings.OUTSIDE_TIMEOUT_MS, Math.floor(deadline - performance.now()));
-        if (milliseconds <= 0) throw new TimeoutError();
-        return output.parse(await pTimeout(port[operation](input), {milliseconds}));
+        return output.parse(await within(Math.min(settings.OUTSIDE_TIMEOUT_MS, deadline - performance.now()), () => port[operation](input)));
       } catch (error) {
-        deps.log.warn({requestId, system, operation, error: describeError(error)}, 'outside call failed');
-        deps.metrics.outsideFailures.inc({system, operation});
+        log.warn({requestId, system, operation, error: describeError(error)}, 'outside call failed');
+        metrics.outsideFailures.inc({system, operation});
         throw new Refusal(refusal);
       }
     });
 
   return {
-    ...deps,
-    cardSystem: guard('card_system', cardSystemOperations, deps.cardSystem, 'bank_unavailable'),
-    gateway: guard('gateway', gatewayOperations, deps.gateway, 'gateway_unavailable'),
-    sms: guard('sms', smsOperations, deps.sms, 'code_not_sent'),
-    mail: guard('mail', mailOperations, deps.mail, 'busy'),
+    settings,
+    db,
+    printer,
+    log,
+    metrics,
+    cardSystem: guard('card_system', cardSystemOperations, cardSystem, 'bank_unavailable'),
+    gateway: guard('gateway', gatewayOperations, gateway, 'gateway_unavailable'),
+    sms: guard('sms', smsOperations, sms, 'code_not_sent'),
+    mail: guard('mail', mailOperations, mail, 'busy'),
   };
 };

@@ -14,4 +14,8 @@ export type Port<Table extends Operations> = {
 export const portOf = <Table extends Operations>(
   operations: Table,
   makeCall: (name: keyof Table & string, operation: Operation) => (input: never) => Promise<unknown>,
-): Port<Table> => Object.fromEntries(Object.entries(operations).map(([name, operation]) => [name, makeCall(name, operation)])) as Port<Table>;
+): Port<Table> => {
+  const port: Record<string, unknown> = {};
+  for (const name in operations) port[name] = makeCall(name, operations[name] as Operation);
+  return port as Port<Table>;
+};

@@ -8,7 +8,7 @@ import {type ListedRow, type Position, selectTransactions} from './selectTransac
 import {syncedCard} from './sync';
 
 const describeTransaction = (row: ListedRow, {card, account}: HeldCard): Transaction => {
-  const transaction = {...row, postedAt: row.postedAt.toISOString(), billed: row.statementDate !== null, emiEligible: false};
+  const transaction = {billed: row.statementDate !== null, emiEligible: false, ...row, postedAt: row.postedAt.toISOString()};
   transaction.emiEligible = cardAllows(card.status, 'emi') && isEmiEligible(transaction, account.lastStatementDate);
   return transaction;
 };
@@ -29,7 +29,7 @@ export const listTransactions = async (
   const {cardId, cursor, limit, ...filters} = query;
   const before = cursor ? readCursor(cursor) : undefined;
   const held = await syncedCard(deps, owner, cardId);
-  const rows = await selectTransactions(deps.db, held.account, {...filters, before}, limit + 1);
+  const rows = await selectTransactions(deps.db, held.account, {before, ...filters}, limit + 1);
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   const page = rows.slice(0, limit).map(row => describeTransaction(row, held));
   return {

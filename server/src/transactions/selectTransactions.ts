@@ -63,8 +63,8 @@ const searchValues = (search: string): Record<string, unknown> => {
 export const selectTransactions = (db: Queryable, account: CardAccount, selection: Selection, limit: number): Promise<ListedRow[]> => {
   const used = (Object.keys(CONDITIONS) as (keyof Selection)[]).filter(condition => selection[condition]);
   const {search, before} = selection;
-  const values = {...selection, ...(search && searchValues(search)), beforeTime: before?.postedAt, beforeId: before?.txnId};
-  return statementFor(used)(db, {...values, accountId: account.accountId, oldest: oldestCycle(account), limit});
+  const values = {accountId: account.accountId, oldest: oldestCycle(account), limit, beforeTime: before?.postedAt, beforeId: before?.txnId};
+  return statementFor(used)(db, Object.assign(values, selection, search && searchValues(search)));
 };
 
 const BATCH = 1000;

@@ -9,7 +9,7 @@ import {type AccountRow, cardAccounts} from '../cards/tables';
 import {transaction} from '../database/connection';
 import {arg, prepared} from '../database/prepared';
 import type {Deps, Owner} from '../deps';
-import {enqueue, type JobPayloads} from '../jobs/enqueue';
+import {enqueue, job, type JobPayloads} from '../jobs/enqueue';
 import {ifUnavailable, Refusal} from '../refusal';
 import {searchKey} from './searchKey';
 import {type TransactionRow, transactions} from './tables';
@@ -58,8 +58,8 @@ const savePage = ({db}: Deps, {accountId, syncCursor}: AccountRow, page: Changes
 const pull = async (deps: Deps, owner: Owner, held: StoredCard, pagesLeft: number): Promise<SyncedCard> => {
   const {stored, account, card} = held;
   if (pagesLeft === 0) {
-    await enqueue(deps.db, 'syncHistory', {cardholderId: owner.cardholderId, cardId: card.cardId}, account.accountId);
-    return {...held, freshness: {complete: false, bankResponding: true}};
+    await enqueue(deps.db, job('syncHistory', {cardholderId: owner.cardholderId, cardId: card.cardId}, account.accountId));
+    return {freshness: {complete: false, bankResponding: true}, ...held};
   }
   const page = await deps.cardSystem.listChanges({accountId: account.accountId, cursor: stored.syncCursor});
   // Lists go by the stored statement date, so it has to learn of a closed cycle no later than its rows do.
@@ -67,7 +67,7 @@ const pull = async (deps: Deps, owner: Owner, held: StoredCard, pagesLeft: numbe
   if (cycleClosed) await refreshAccounts(deps, owner);
 
   const isSaved = (page.transactions.length === 0 && !page.more && stored.syncComplete) || (await savePage(deps, stored, page));
-  if (isSaved && !page.more && !cycleClosed) return {...held, freshness: {complete: true, bankResponding: true}};
+  if (isSaved && !page.more && !cycleClosed) return {freshness: {complete: true, bankResponding: true}, ...held};
   return pull(deps, owner, await storedCard(deps, owner, card.cardId), pagesLeft - 1);
 };
 
@@ -78,7 +78,7 @@ export const syncedCard = async (deps: Deps, owner: Owner, cardId: string | unde
   const held = await storedCard(deps, owner, cardId);
   // Part of a history would pass for the whole.
   if (!held.stored.syncComplete) throw new Refusal('bank_unavailable');
-  return {...held, freshness: {complete: true, bankResponding: false}};
+  return {freshness: {complete: true, bankResponding: false}, ...held};
 };
 
 /** For what must not be made from a stale or partial history: a file, a conversion or a report. */

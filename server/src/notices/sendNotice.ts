@@ -1,14 +1,5 @@
-import type {Queryable} from '../database/connection';
-import type {Deps, Owner} from '../deps';
-import {enqueue, type JobPayloads} from '../jobs/enqueue';
-
-export type Notice = {subject: string; text: string; bySmsToo?: boolean};
-
-/** Queues a notice with the change that it is about. It goes out afterwards, so a mail server's trouble never fails the change. */
-export const notify = async (tx: Queryable, {cardholderId}: Owner, {subject, text, bySmsToo}: Notice): Promise<void> => {
-  await enqueue(tx, 'sendNotice', {cardholderId, channel: 'mail', subject, text});
-  if (bySmsToo) await enqueue(tx, 'sendNotice', {cardholderId, channel: 'sms', subject, text});
-};
+import type {Deps} from '../deps';
+import type {JobPayloads} from '../jobs/enqueue';
 
 export const sendNotice = async (
   {cardSystem, sms, mail, settings}: Deps,
