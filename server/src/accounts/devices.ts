@@ -50,8 +50,7 @@ export const unlock: Handler<'POST /auth/unlock'> = async (deps, visitor, {devic
   const [enrolled] = await findEnrolled(deps.db, {deviceId, secretHash: digest(secret)});
   if (!enrolled) throw new Refusal('device_not_enrolled');
   await refuseIfLocked(deps.db, enrolled.user.id);
-  await recordEvent(deps.db, 'unlocked', {cardholderId: enrolled.user.cardholderId, address: visitor.address});
-  return openSession(deps.db, enrolled.user);
+  return openSession(deps.db, enrolled.user, 'unlocked', {cardholderId: enrolled.user.cardholderId, address: visitor.address});
 };
 
 /** Signing in on a device ends anyone else's enrolment there. */

@@ -47,7 +47,6 @@ export const completeRegistration: Handler<'POST /register/complete'> = async (d
     await spendTicket(tx, 'register', ticket);
     if (!(await insertUser(tx, user))) throw new Refusal((await findUserOf(tx, owner)) ? 'already_registered' : 'user_name_taken');
     await takeOverDevice(tx, user, deviceId);
-    await recordEvent(tx, 'registered', {...owner, address}, ACCOUNT_NOTICES.registered);
-    return openSession(tx, user);
+    return openSession(tx, user, 'registered', {...owner, address}, ACCOUNT_NOTICES.registered);
   });
 };

@@ -4,10 +4,10 @@ import {and, eq, sql} from 'drizzle-orm';
 
 import {inSeconds} from '../clock';
 import type {Queryable} from '../database/connection';
-import {arg, prepared, preparedInsert} from '../database/prepared';
+import {arg, prepared, wholeRow} from '../database/prepared';
 import type {Session, Visitor} from '../deps';
 import type {Handler} from '../http/handlers';
-import {recordEvent} from '../operations/events';
+import {EVENT_RECORDED, eventOf} from '../operations/events';
 import {Refusal} from '../refusal';
 import {digest, randomSecret} from '../secrets';
 import {sessions, type User, users} from './tables';
@@ -36,10 +36,15 @@ const extendSession = batched('extend_sessions', byToken, (db, matches) =>
     .where(and(ofItsUser, matches, isLive))
     .returning(sessionColumns),
 );
-const insertSession = preparedInsert(sessions);
-const deleteSession = prepared('delete_session', db => db.delete(sessions).where(eq(sessions.tokenHash, arg('tokenHash'))));
+const insertSession = prepared('insert_session', db => db.insert(sessions).values(wholeRow(sessions)).returning({EVENT_RECORDED}));
+const deleteSession = prepared('delete_session', db =>
+  db
+    .delete(sessions)
+    .where(eq(sessions.tokenHash, arg('tokenHash')))
+    .returning({EVENT_RECORDED}),
+);
 
-export const openSession = async (db: Queryable, user: User): Promise<SessionGrant> => {
+export const openSession = async (db: Queryable, user: User, ...event: Parameters<typeof eventOf>): Promise<SessionGrant> => {
   const token = randomSecret();
   const expiresInSeconds = SESSION.idleSeconds;
   await insertSession(db, {
@@ -48,6 +53,7 @@ export const openSession = async (db: Queryable, user: User): Promise<SessionGra
     passwordVersion: user.passwordVersion,
     createdAt: new Date(),
     expiresAt: inSeconds(expiresInSeconds),
+    ...eventOf(...event),
   });
   return {token, expiresInSeconds, profile: profileOf(user)};
 };
@@ -64,7 +70,6 @@ export const sessionOf = async (db: Queryable, {token, address}: Visitor, {isAct
 };
 
 export const signOut: Handler<'POST /auth/logout'> = async ({db}, session) => {
-  await deleteSession(db, session);
-  await recordEvent(db, 'signed_out', session);
+  await deleteSession(db, {tokenHash: session.tokenHash, ...eventOf('signed_out', session)});
   return {};
 };

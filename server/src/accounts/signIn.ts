@@ -24,6 +24,6 @@ export const signIn: Handler<'POST /auth/login'> = async (deps, visitor, {userNa
     await recordEvent(db, ifWrong.code === 'locked' ? 'sign_in_locked' : 'sign_in_failed', who);
     throw ifWrong;
   }
-  await Promise.all([clearTries(db, user.id), takeOverDevice(db, user, deviceId), recordEvent(db, 'signed_in', who)]);
-  return openSession(db, user);
+  await Promise.all([clearTries(db, user.id), takeOverDevice(db, user, deviceId)]);
+  return openSession(db, user, 'signed_in', who);
 };

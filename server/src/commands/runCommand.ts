@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 
 import {type Charge, NO_CHARGE} from '@saakh/core';
-import {and, eq} from 'drizzle-orm';
 
 import {storeAccount} from '../cards/accountStore';
 import {type HeldCard, refuseUnlessAllowed, storedCard} from '../cards/heldCard';

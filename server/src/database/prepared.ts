@@ -3,7 +3,7 @@ import type {PgInsertValue, PgTable} from 'drizzle-orm/pg-core';
 
 import type {Queryable} from './connection';
 
-type Values = Record<string, unknown>;
+export type Values = Record<string, unknown>;
 export type Preparable<Result> = {prepare: (name: string) => {execute: (values: Values) => Promise<Result>}};
 
 export type Prepared<Result> = (db: Queryable, values: Values) => Promise<Result>;

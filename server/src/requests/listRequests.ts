@@ -1,11 +1,11 @@
 import {type CalendarDate, indiaDate, isRequestLate} from '@saakh/core';
 import type {ServiceRequest} from '@saakh/core/api';
-import {and, desc, eq, ne} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, ne} from 'drizzle-orm';
 
 import {storedCard} from '../cards/heldCard';
 import {readBack} from '../commands/readBack';
 import {type CommandRow, commands, isConfirming, isStillOpen} from '../commands/tables';
-import {arg, prepared} from '../database/prepared';
+import {batchedPerCaller, given} from '../database/batched';
 import type {Handler} from '../http/handlers';
 import {PAGE_LIMIT} from '../ports/cardSystem';
 import {ifUnavailable} from '../refusal';
@@ -36,11 +36,11 @@ export const describeRequest = (command: CommandRow, today: CalendarDate = india
 };
 
 /** The limit drops the oldest closed requests, never an open one. */
-const selectRequests = prepared('select_requests', db =>
+const selectRequests = batchedPerCaller<CommandRow>('select_requests', {cardholderId: 'text', accountId: 'text'}, getTableColumns(commands), db =>
   db
     .select()
     .from(commands)
-    .where(and(eq(commands.cardholderId, arg('cardholderId')), eq(commands.accountId, arg('accountId')), ne(commands.type, 'emi')))
+    .where(and(eq(commands.cardholderId, given('cardholderId')), eq(commands.accountId, given('accountId')), ne(commands.type, 'emi')))
     .orderBy(desc(isStillOpen), desc(commands.createdAt))
     .limit(PAGE_LIMIT),
 );

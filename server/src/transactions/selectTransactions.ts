@@ -5,30 +5,37 @@ import {and, between, desc, eq, gte, or, type SQL, sql} from 'drizzle-orm';
 import {searchKey} from './searchKey';
 import {type TransactionRow, transactions} from './tables';
 import {commands, isUnresolved} from '../commands/tables';
+import {batchedPerCaller, given} from '../database/batched';
 import type {Queryable} from '../database/connection';
-import {arg, type Prepared, prepared} from '../database/prepared';
+import type {Prepared} from '../database/prepared';
 import type {CardAccount} from '../ports/cardSystem';
 
 const {accountId, txnId, cardId, postedAt, merchant, merchantKey, amount, direction, category, statementDate, cycle, emiConverted, instalment} =
   transactions;
 
 /** A conversion whose outcome is unknown counts as made, as the card system's own flag will if it went through. */
-const isConverted = sql<boolean>`${emiConverted} or ${txnId} in (
-  select coalesce(c.txn_id, '') from ${commands} c where ${isUnresolved} and c.type = 'emi' and c.account_id = ${arg('accountId')})`;
+const isConverted = sql<boolean>`${emiConverted} or exists (
+  select from ${commands} c where ${isUnresolved} and c.type = 'emi' and c.account_id = ${given('accountId')} and c.txn_id = transactions.txn_id)`;
 
-const COLUMNS = {txnId, cardId, postedAt, merchant, amount, direction, category, statementDate, instalment, emiConverted: isConverted};
+const COLUMNS = {txnId, cardId, postedAt, merchant, amount, direction, category, statementDate, instalment, emiConverted};
 
 export type ListedRow = Pick<TransactionRow, keyof typeof COLUMNS>;
 export type Position = Pick<TransactionRow, 'postedAt' | 'txnId'>;
 export type Selection = TransactionFilters & {txnId?: string; convertible?: true; before?: Position};
 
-const CONDITIONS: Record<keyof Selection, SQL | undefined> = {
-  txnId: eq(txnId, arg('txnId')),
-  cycle: eq(cycle, arg('cycle')),
-  category: eq(category, arg('category')),
-  convertible: sql`convertible`,
-  search: or(sql`strpos(${merchantKey}, ${arg('key')}) > 0`, between(amount, arg('least'), arg('most'))),
-  before: sql`(${postedAt}, ${txnId}) < (${arg('beforeTime')}, ${arg('beforeId')})`,
+const CONDITIONS: Record<keyof Selection, {where: SQL | undefined; takes?: Record<string, string>}> = {
+  txnId: {where: eq(txnId, given('txnId')), takes: {txnId: 'text'}},
+  cycle: {where: eq(cycle, given('cycle')), takes: {cycle: 'text'}},
+  category: {where: eq(category, given('category')), takes: {category: 'text'}},
+  convertible: {where: sql`convertible`},
+  search: {
+    where: or(sql`strpos(${merchantKey}, ${given('key')}) > 0`, between(amount, given('least'), given('most'))),
+    takes: {key: 'text', least: 'bigint', most: 'bigint'},
+  },
+  before: {
+    where: sql`(${postedAt}, ${txnId}) < (${given('beforeTime')}, ${given('beforeId')})`,
+    takes: {beforeTime: 'timestamptz', beforeId: 'text'},
+  },
 };
 
 /** One prepared statement for each combination of conditions, so that each gets the index that suits it. */
@@ -38,13 +45,18 @@ const statementFor = (used: (keyof Selection)[]): Prepared<ListedRow[]> => {
   const name = ['txns', ...used].join('_');
   const statement =
     statements.get(name) ??
-    prepared(name, db =>
-      db
-        .select(COLUMNS)
-        .from(transactions)
-        .where(and(eq(accountId, arg('accountId')), gte(cycle, arg('oldest')), ...used.map(condition => CONDITIONS[condition])))
-        .orderBy(desc(postedAt), desc(txnId))
-        .limit(sql.placeholder('limit')),
+    batchedPerCaller<ListedRow>(
+      name,
+      Object.assign({accountId: 'text', oldest: 'text', limit: 'int'}, ...used.map(key => CONDITIONS[key].takes)),
+      COLUMNS,
+      db => {
+        const rows = db
+          .select({...COLUMNS, emiConverted: isConverted.as('emi_converted')})
+          .from(transactions)
+          .where(and(eq(accountId, given('accountId')), gte(cycle, given('oldest')), ...used.map(key => CONDITIONS[key].where)))
+          .orderBy(desc(postedAt), desc(txnId));
+        return sql`${rows.getSQL()} limit ${given('limit')}`;
+      },
     );
   statements.set(name, statement);
   return statement;
@@ -64,7 +76,7 @@ export const selectTransactions = (db: Queryable, account: CardAccount, selectio
   const used = (Object.keys(CONDITIONS) as (keyof Selection)[]).filter(condition => selection[condition]);
   const {search, before} = selection;
   const values = {accountId: account.accountId, oldest: oldestCycle(account), limit, beforeTime: before?.postedAt, beforeId: before?.txnId};
-  return statementFor(used)(db, Object.assign(values, selection, search && searchValues(search)));
+  return statementFor(used)(db, Object.assign(values, selection, search ? searchValues(search) : {}));
 };
 
 const BATCH = 1000;

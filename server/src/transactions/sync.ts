@@ -28,8 +28,15 @@ const advanceCursor = prepared('advance_cursor', db =>
     .where(and(eq(cardAccounts.accountId, arg('accountId')), sql`${cardAccounts.syncCursor} is not distinct from ${arg('syncCursor')}`)),
 );
 
-const EVERY_COLUMN = Object.fromEntries(
-  Object.keys(getTableColumns(transactions)).map(name => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
+const COLUMNS = Object.entries(getTableColumns(transactions));
+const ROW_SHAPE = sql.raw(COLUMNS.map(([name, column]) => `"${name}" ${column.getSQLType()}`).join());
+const AS_GIVEN = Object.fromEntries(COLUMNS.map(([name]) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]));
+
+const upsertRows = prepared('upsert_transactions', db =>
+  db
+    .insert(transactions)
+    .select(sql`select * from json_to_recordset(${arg('rows')}) as given(${ROW_SHAPE})`)
+    .onConflictDoUpdate({target: [transactions.accountId, transactions.txnId], set: AS_GIVEN}),
 );
 
 const toRow = (accountId: string, posting: Posting): TransactionRow => ({
@@ -46,12 +53,7 @@ const savePage = ({db}: Deps, {accountId, syncCursor}: AccountRow, page: Changes
   transaction(db, async tx => {
     const {rowCount} = await advanceCursor(tx, {accountId, syncCursor, cursor: page.cursor, complete: !page.more});
     const latest = [...new Map(page.transactions.map(posting => [posting.txnId, toRow(accountId, posting)])).values()];
-    if (rowCount && latest.length > 0) {
-      await tx
-        .insert(transactions)
-        .values(latest)
-        .onConflictDoUpdate({target: [transactions.accountId, transactions.txnId], set: EVERY_COLUMN});
-    }
+    if (rowCount) await upsertRows(tx, {rows: JSON.stringify(latest)});
     return rowCount === 1;
   });
 
