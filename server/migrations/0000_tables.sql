@@ -175,6 +175,7 @@ CREATE UNIQUE INDEX "one_open_replacement_per_account" ON "commands" USING btree
 CREATE INDEX "commands_by_account" ON "commands" USING btree ("account_id","created_at");--> statement-breakpoint
 CREATE INDEX "commands_unresolved" ON "commands" USING btree ("account_id") WHERE bank_version is null and status = 'submitted';--> statement-breakpoint
 CREATE INDEX "commands_to_read_back" ON "commands" USING btree ("next_read_at") WHERE next_read_at is not null;--> statement-breakpoint
+CREATE INDEX "reminders_by_age" ON "reminders" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "audit_by_holder" ON "audit_events" USING btree ("cardholder_id","at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_payment_per_account" ON "payments" USING btree ("account_id") WHERE status in ('initiated', 'pending');--> statement-breakpoint
 CREATE INDEX "payments_under_way" ON "payments" USING btree ("account_id",coalesce(credited_at, 'infinity')) WHERE status <> 'failed';--> statement-breakpoint

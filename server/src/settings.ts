@@ -34,7 +34,7 @@ const appSchema = z.object({
     .pipe(proxies)
     .transform(list => proxyAddress.compile(list)),
   ADDRESS_BUDGET: whole(3000, 1, 1e9),
-  MAX_REQUESTS_AT_ONCE: whole(200, 1, 1e5),
+  MAX_REQUESTS_AT_ONCE: whole(500, 1, 1e5),
   OUTSIDE_TIMEOUT_MS: whole(6000, 1, 14_000),
 });
 

@@ -11,7 +11,6 @@ import {transaction} from '../database/connection';
 import {preparedInsert} from '../database/prepared';
 import type {Handler} from '../http/handlers';
 import {spend, spendForAddress} from '../operations/budgets';
-import {recordEvent} from '../operations/events';
 import {Refusal} from '../refusal';
 
 const insertUser = preparedInsert(users);

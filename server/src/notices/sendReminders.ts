@@ -1,5 +1,5 @@
 import {daysBetween, formatDate, formatRupees, indiaTime} from '@saakh/core';
-import {and, eq, gte, inArray, isNull, or} from 'drizzle-orm';
+import {and, eq, gte, inArray} from 'drizzle-orm';
 
 import {sendNotice} from './sendNotice';
 import {reminders} from './tables';
@@ -7,7 +7,7 @@ import {users} from '../accounts/tables';
 import {preparedInsert} from '../database/prepared';
 import type {Deps} from '../deps';
 import {forEach} from '../jobs/forEach';
-import {payments} from '../payments/tables';
+import {countedFrom, isNotFailed, payments} from '../payments/tables';
 import type {DueAccount} from '../ports/cardSystem';
 import {guardPorts} from '../ports/guardPorts';
 
@@ -46,13 +46,7 @@ const toRemind = async ({db}: Deps, accounts: DueAccount[], askedAt: Date): Prom
   const paid = await db
     .select({id: payments.accountId})
     .from(payments)
-    .where(
-      and(
-        inArray(payments.accountId, accountIds),
-        eq(payments.status, 'success'),
-        or(isNull(payments.creditedAt), gte(payments.creditedAt, askedAt)),
-      ),
-    );
+    .where(and(inArray(payments.accountId, accountIds), eq(payments.status, 'success'), isNotFailed, gte(countedFrom, askedAt)));
   return due.filter(account => willing.some(({id}) => id === account.cardholderId) && !paid.some(({id}) => id === account.accountId));
 };
 

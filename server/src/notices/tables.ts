@@ -1,4 +1,4 @@
-import {date, pgTable, primaryKey, text} from 'drizzle-orm/pg-core';
+import {date, index, pgTable, primaryKey, text} from 'drizzle-orm/pg-core';
 
 import {instant} from '../database/columns';
 
@@ -6,5 +6,5 @@ import {instant} from '../database/columns';
 export const reminders = pgTable(
   'reminders',
   {accountId: text().notNull(), businessDate: date().notNull(), channel: text({enum: ['mail', 'sms']}).notNull(), sentAt: instant().notNull()},
-  table => [primaryKey({columns: [table.accountId, table.businessDate, table.channel]})],
+  table => [primaryKey({columns: [table.accountId, table.businessDate, table.channel]}), index('reminders_by_age').on(table.sentAt)],
 );

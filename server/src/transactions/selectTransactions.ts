@@ -54,7 +54,7 @@ const statementFor = (used: (keyof Selection)[]): Prepared<ListedRow[]> => {
           .select({...COLUMNS, emiConverted: isConverted.as('emi_converted')})
           .from(transactions)
           .where(and(eq(accountId, given('accountId')), gte(cycle, given('oldest')), ...used.map(key => CONDITIONS[key].where)))
-          .orderBy(desc(postedAt), desc(txnId));
+          .orderBy(...(used.includes('txnId') ? [] : [desc(postedAt), desc(txnId)]));
         return sql`${rows.getSQL()} limit ${given('limit')}`;
       },
     );
