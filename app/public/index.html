@@ -40,6 +40,11 @@
       h1:focus-visible {
         outline: none;
       }
+      @media (hover: hover) {
+        :is(button, [aria-checked]):hover {
+          filter: brightness(1.15);
+        }
+      }
       input:autofill {
         background-clip: text;
         -webkit-text-fill-color: #fbfbfb;

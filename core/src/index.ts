@@ -6,6 +6,7 @@ export * from './credentials';
 export * from './dates';
 export * from './emi';
 export * from './errors';
+export * from './languages';
 export * from './masking';
 export * from './money';
 export * from './payments';

@@ -38,6 +38,7 @@ CREATE TABLE "users" (
 	"mobile_masked" text NOT NULL,
 	"email_masked" text NOT NULL,
 	"reminders_on" boolean NOT NULL,
+	"language" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "one_user_per_name" UNIQUE("user_name"),
 	CONSTRAINT "one_user_per_cardholder" UNIQUE("cardholder_id")

@@ -1,11 +1,29 @@
+import {createScratchDatabase, dropIfOurs, MIGRATIONS} from '@saakh/dev/database';
+import {openDatabase} from '@saakh/server/database/connection';
+import {migrateDatabase} from '@saakh/server/database/migrate';
 import {cleanUp} from '@saakh/server/operations/cleanUp';
-import {expect, test} from 'vitest';
+import {runMigrations} from 'graphile-worker';
+import {expect, onTestFinished, test, vi} from 'vitest';
 
-import {anyUrl, cardholder, deps, holdNext, instanceWith, logged, ok, passTime, sql, standIns, visitor} from './system';
+import {cardholder, deps, holdNext, instanceWith, logged, ok, passTime, sql, standIns, visitor} from './system';
 
-test('two instances that started together applied each migration once', async () => {
-  expect(await sql('select hash from drizzle.__drizzle_migrations group by hash having count(*) > 1')).toEqual([]);
-  expect((await fetch(`${anyUrl()}/api/health/ready`)).status).toBe(200);
+test('instances that start together apply each migration once', async () => {
+  const url = await createScratchDatabase();
+  const pools = Array.from({length: 4}, () => openDatabase(url, 2, deps.log));
+  onTestFinished(() => Promise.all(pools.map(db => db.$client.end())).then(() => dropIfOurs(url)));
+  // The queue's own migration would stagger them.
+  await runMigrations({pgPool: pools[0].$client});
+  await Promise.all(pools.map(db => migrateDatabase(db, MIGRATIONS)));
+  const applied = 'select hash from drizzle.__drizzle_migrations order by id';
+  expect((await pools[0].$client.query(applied)).rows).toEqual(await sql(applied));
+});
+
+test('an instance that has lost its database is live and not ready', async () => {
+  const {url, deps: own} = await instanceWith({});
+  const health = () => Promise.all(['live', 'ready'].map(async check => (await fetch(`${url}/api/health/${check}`)).status));
+  expect(await health()).toEqual([200, 200]);
+  vi.spyOn(own.db.$client, 'query').mockRejectedValue(Object.assign(new Error(), {code: 'ECONNREFUSED'}));
+  expect(await health()).toEqual([200, 503]);
 });
 
 test("a request is logged by its route's pattern, under the id that its reply carries", async () => {

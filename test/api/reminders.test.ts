@@ -48,3 +48,10 @@ test('a reminder that could not be sent goes with the next sweep, without repeat
   await sweepAt(me, 3, '10:30');
   expect(received(me)).toEqual([1, 1]);
 });
+
+test('a holder who uses the app in Hindi is reminded in Hindi', async () => {
+  const me = await cardholder();
+  expect(await ok(me.call('POST /profile/reminders', {language: 'hi'}))).toMatchObject({remindersOn: true});
+  await sweepAt(me, 0);
+  expect([me.texts()[0], me.letters()[0].subject]).toEqual([expect.stringContaining('5,000.00 आज देय हैं'), 'आपके कार्ड का बिल आज देय है']);
+});

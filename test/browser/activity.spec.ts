@@ -63,10 +63,15 @@ test('a control is tightened without a code and loosened with one', async ({user
   expect([swipe({region: 'international'}), swipe()]).toEqual([undefined, expect.stringContaining('daily limit')]);
 });
 
-test('due reminders can be switched off', async ({page, user, me}) => {
+test("due reminders can be switched off, and follow the app's language", async ({page, user, me, sql}) => {
   await user.signIn(me, '/profile');
   await user.press(/^Due reminders/, 'switch');
   await expect(user.find('switch')).not.toBeChecked();
   await page.reload();
   await expect(user.find('switch')).not.toBeChecked();
+  await user.press(/^Language/);
+  await user.press('हिन्दी', 'radio');
+  await expect
+    .poll(() => sql('select language, reminders_on from users where user_name = $1', me.userName))
+    .toEqual([{language: 'hi', reminders_on: false}]);
 });

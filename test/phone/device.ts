@@ -7,6 +7,7 @@ const fresh = () => ({
   announced: [],
   backListeners: [],
   appStateListeners: new Set(),
+  launchedBy: null,
   hasBiometrics: false,
   recognisesOwner: true,
   isConnected: true,

@@ -84,6 +84,7 @@ Dimensions.set({window: size, screen: size});
 AccessibilityInfo.announceForAccessibility = text => void mockDevice.announced.push(text);
 AccessibilityInfo.isReduceMotionEnabled = async () => true;
 Linking.openURL = async url => void mockDevice.openedLinks.push(url);
+Linking.getInitialURL = async () => mockDevice.launchedBy;
 AppState.addEventListener = (_, listener) =>
   mockDevice.appStateListeners.add(listener) && {remove: () => mockDevice.appStateListeners.delete(listener)};
 BackHandler.addEventListener = (_, listener) =>

@@ -218,3 +218,10 @@ test('a control is loosened with a code, reminders are switched off, and the lan
   await tap('हिन्दी', 'radio');
   await sees('भुगतान रिमाइंडर');
 });
+
+test('a link that opens the app lands on its screen after sign-in', async () => {
+  device.launchedBy = 'saakh://home/pay';
+  launch();
+  await enterLogin(await outside.cardholder());
+  await sees('Pay ₹5,000.00');
+});

@@ -1,11 +1,10 @@
-import {type CalendarDate, type CalendarMonth, type Charge, chargeTotal, formatRupees, indiaDate, indiaTime} from '@saakh/core';
+import {type CalendarDate, type CalendarMonth, type Charge, chargeTotal, formatRupees, indiaDate, indiaTime, type Language} from '@saakh/core';
 import {I18n} from 'i18n-js';
 
 import en from './catalogues/en.json';
 import hi from './catalogues/hi.json';
 
-export const LANGUAGE_NAMES = {en: 'English', hi: 'हिन्दी'} as const;
-export type Language = keyof typeof LANGUAGE_NAMES;
+export const LANGUAGE_NAMES: Record<Language, string> = {en: 'English', hi: 'हिन्दी'};
 
 type Paths<Tree> = {[Key in keyof Tree & string]: Tree[Key] extends string | {one: string} ? Key : `${Key}.${Paths<Tree[Key]>}`}[keyof Tree & string];
 export type TextKey = Paths<typeof en>;

@@ -11,6 +11,7 @@ import {type TabRoutes, TABS} from './routes';
 import {TabBar} from './TabBar';
 import {TabStack} from './TabStack';
 import {useReadCache} from '../handlers/useReadCache';
+import {useReminderLanguage} from '../handlers/useReminderLanguage';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -23,6 +24,7 @@ export const SignedInTabs: FC<{takeWantedPath: () => string | undefined}> = ({ta
     return takeWantedPath() ?? (session.change === 'signed_in' ? '/home' : undefined);
   });
   useEffect(() => void hideFromAppSwitcher(), []);
+  useReminderLanguage();
   if (!useReadCache()) return null;
 
   return (

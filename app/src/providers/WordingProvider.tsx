@@ -1,8 +1,9 @@
+import type {Language} from '@saakh/core';
 import {useLocales} from 'expo-localization';
 import {createContext, type FC, type PropsWithChildren, use, useEffect, useMemo, useState} from 'react';
 import {Platform} from 'react-native';
 
-import {type Language, LANGUAGE_NAMES, type Wording, wordingIn} from '../localization/wording';
+import {LANGUAGE_NAMES, type Wording, wordingIn} from '../localization/wording';
 import {vault} from '../services/vault';
 
 type ChosenWording = Wording & {chooseLanguage: (language: Language) => void};

@@ -1,6 +1,5 @@
+import type {Language} from '@saakh/core';
 import type {BankDetails, CardSummary, Profile} from '@saakh/core/api';
-
-import type {Language} from '../localization/wording';
 
 /** Everything that the app keeps on a device, apart from the biometric secret and downloaded files. */
 export type StoredItems = {

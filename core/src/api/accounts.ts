@@ -3,10 +3,13 @@ import {z} from 'zod';
 import {challenge, confirmation} from './codes';
 import {birthDate, cardNumber, count, expiry, id, newPassword, newUserName, nothing, password, secret, userName} from './fields';
 import type {RouteTable} from './route';
+import {LANGUAGES} from '../languages';
 
 const contacts = z.object({mobileMasked: z.string(), emailMasked: z.string()});
 
-const profile = contacts.extend({userId: id, userName: z.string(), name: z.string(), remindersOn: z.boolean()}).meta({id: 'Profile'});
+const profile = contacts
+  .extend({userId: id, userName: z.string(), name: z.string(), remindersOn: z.boolean(), language: z.enum(LANGUAGES)})
+  .meta({id: 'Profile'});
 export type Profile = z.infer<typeof profile>;
 
 const sessionLife = z.object({expiresInSeconds: count});
@@ -83,5 +86,9 @@ export const accountRoutes = {
   'POST /auth/devices/:deviceId/remove': {summary: "Revoke a device's secret", params: z.object({deviceId: id}), reply: nothing},
 
   'GET /profile': {summary: 'The user name and masked contacts', reply: profile},
-  'POST /profile/reminders': {summary: 'Switch due reminders', body: z.object({on: z.boolean()}), reply: profile},
+  'POST /profile/reminders': {
+    summary: 'Switch due reminders, or set their language',
+    body: z.object({on: z.boolean(), language: z.enum(LANGUAGES)}).partial(),
+    reply: profile,
+  },
 } satisfies RouteTable;

@@ -1,6 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 
 import {arg, prepared} from '../database/prepared';
 import type {Handler} from '../http/handlers';
@@ -11,7 +11,7 @@ import {maskedContacts, profileOf, userOf} from './users';
 const setReminders = prepared('set_reminders', db =>
   db
     .update(users)
-    .set({remindersOn: arg('on')})
+    .set({remindersOn: sql`coalesce(${arg('on')}, ${users.remindersOn})`, language: sql`coalesce(${arg('language')}, ${users.language})`})
     .where(eq(users.id, arg('userId'))),
 );
 
@@ -25,7 +25,7 @@ export const readProfile: Handler<'GET /profile'> = async ({db, cardSystem}, {ca
   return profileOf(user);
 };
 
-export const switchReminders: Handler<'POST /profile/reminders'> = async ({db}, session, {on}) => {
-  await setReminders(db, {on, userId: session.userId});
+export const switchReminders: Handler<'POST /profile/reminders'> = async ({db}, session, {on, language}) => {
+  await setReminders(db, {on, language, userId: session.userId});
   return profileOf(await userOf(db, session));
 };

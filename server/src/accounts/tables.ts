@@ -1,3 +1,4 @@
+import {LANGUAGES} from '@saakh/core';
 import {boolean, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
 import {instant} from '../database/columns';
@@ -13,6 +14,7 @@ export const users = pgTable('users', {
   mobileMasked: text().notNull(),
   emailMasked: text().notNull(),
   remindersOn: boolean().notNull(),
+  language: text({enum: LANGUAGES}).notNull(),
   createdAt: instant().notNull(),
 });
 export type User = typeof users.$inferSelect;

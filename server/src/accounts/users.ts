@@ -45,16 +45,18 @@ export const newUser = (login: Pick<User, 'cardholderId' | 'userName' | 'passwor
   id: randomUUID(),
   passwordVersion: 1,
   remindersOn: true,
+  language: 'en',
   createdAt: new Date(),
   ...login,
   ...maskedContacts(holder),
 });
 
-export const profileOf = ({id, userName, name, mobileMasked, emailMasked, remindersOn}: User): Profile => ({
+export const profileOf = ({id, userName, name, mobileMasked, emailMasked, remindersOn, language}: User): Profile => ({
   userId: id,
   userName,
   name,
   mobileMasked,
   emailMasked,
   remindersOn,
+  language,
 });

@@ -1,3 +1,4 @@
+import type {Language} from '@saakh/core';
 import {sql} from 'drizzle-orm';
 
 import type {Queryable} from '../database/connection';
@@ -6,7 +7,7 @@ import {arg, prepared} from '../database/prepared';
 export type JobPayloads = {
   creditPayment: {paymentId: string};
   syncHistory: {cardholderId: string; cardId: string};
-  sendNotice: {cardholderId: string; channel: 'mail' | 'sms'; subject: string; text: string};
+  sendNotice: {cardholderId: string; channel: 'mail' | 'sms'; subject: string; text: string; language?: Language};
 };
 
 export type Job = {name: string; payload: object; key?: string; priority: number};

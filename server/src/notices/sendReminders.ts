@@ -1,4 +1,4 @@
-import {daysBetween, formatDate, formatRupees, indiaTime} from '@saakh/core';
+import {daysBetween, indiaTime, type Language} from '@saakh/core';
 import {and, eq, gte, inArray} from 'drizzle-orm';
 
 import {sendNotice} from './sendNotice';
@@ -6,6 +6,7 @@ import {reminders} from './tables';
 import {users} from '../accounts/tables';
 import {preparedInsert} from '../database/prepared';
 import type {Deps} from '../deps';
+import {reminderNotice} from './wording';
 import {forEach} from '../jobs/forEach';
 import {countedFrom, isNotFailed, payments} from '../payments/tables';
 import type {DueAccount} from '../ports/cardSystem';
@@ -17,15 +18,13 @@ const isDaytime = (): boolean => indiaTime(Date.now()) >= '09:00' && indiaTime(D
 
 const claimReminder = preparedInsert(reminders);
 
-const remind = async (deps: Deps, {account, channel}: {account: DueAccount; channel: 'mail' | 'sms'}): Promise<void> => {
-  const {cardholderId, accountId, businessDate, dueDate} = account;
+type Recipient = DueAccount & {language: Language};
+
+const remind = async (deps: Deps, {account, channel}: {account: Recipient; channel: 'mail' | 'sms'}): Promise<void> => {
+  const {cardholderId, accountId, businessDate, language} = account;
   if (!(await claimReminder(deps.db, {accountId, businessDate, channel, sentAt: new Date()}))) return;
-  const when = dueDate === businessDate ? 'today' : `on ${formatDate(dueDate)}`;
-  const minimum =
-    account.minimumDue > 0 ? `The minimum is ${formatRupees(account.minimumDue)}.` : 'You have paid the minimum; interest runs on the rest.';
-  const text = `${formatRupees(account.totalDue)} is due ${when} on your card ending ${account.lastFour}. ${minimum} You can pay in Saakh.`;
   try {
-    await sendNotice(deps, {cardholderId, channel, subject: `Your card bill is due ${when}`, text});
+    await sendNotice(deps, {cardholderId, channel, language, ...reminderNotice(language, account)});
   } catch (error) {
     // Left to the next sweep rather than queued, so that the hour and the dues are looked at again.
     await deps.db
@@ -36,18 +35,21 @@ const remind = async (deps: Deps, {account, channel}: {account: DueAccount; chan
 };
 
 /** Those with a reminder due today who want one, less any whose payment was not yet in the figures that the bank gave at `askedAt`. */
-const toRemind = async ({db}: Deps, accounts: DueAccount[], askedAt: Date): Promise<DueAccount[]> => {
+const toRemind = async ({db}: Deps, accounts: DueAccount[], askedAt: Date): Promise<Recipient[]> => {
   const due = accounts.filter(({totalDue, businessDate, dueDate}) => totalDue > 0 && [0, DAYS_AHEAD].includes(daysBetween(businessDate, dueDate)));
   const [holderIds, accountIds] = [due.map(account => account.cardholderId), due.map(account => account.accountId)];
   const willing = await db
-    .select({id: users.cardholderId})
+    .select({id: users.cardholderId, language: users.language})
     .from(users)
     .where(and(inArray(users.cardholderId, holderIds), eq(users.remindersOn, true)));
   const paid = await db
     .select({id: payments.accountId})
     .from(payments)
     .where(and(inArray(payments.accountId, accountIds), eq(payments.status, 'success'), isNotFailed, gte(countedFrom, askedAt)));
-  return due.filter(account => willing.some(({id}) => id === account.cardholderId) && !paid.some(({id}) => id === account.accountId));
+  return due.flatMap(account => {
+    const user = willing.find(({id}) => id === account.cardholderId);
+    return user && !paid.some(({id}) => id === account.accountId) ? {...account, language: user.language} : [];
+  });
 };
 
 export const sendReminders = async (deps: Deps, cursor: string | null = null): Promise<void> => {

@@ -1,3 +1,4 @@
+import {LANGUAGES} from '@saakh/core';
 import type {FC} from 'react';
 
 import {BellIcon, FingerprintPatternIcon, KeyRoundIcon, LanguagesIcon, LogOutIcon, MailIcon, SmartphoneIcon, UserIcon} from '../../../assets/icons';
@@ -65,7 +66,7 @@ export const ProfileScreen: FC = () => {
             />
             <Chooser
               title={t('profile.language')}
-              values={['en', 'hi'] as const}
+              values={LANGUAGES}
               chosen={language}
               labelOf={code => LANGUAGE_NAMES[code]}
               onChoose={chooseLanguage}>
