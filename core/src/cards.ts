@@ -1,7 +1,7 @@
 import {type DigitsProblem, parseDigits, type Reading} from './typing';
 
-export const CARD_NUMBER_DIGITS = 16;
-export const PIN_DIGITS = 4;
+const CARD_NUMBER_DIGITS = 16;
+const PIN_DIGITS = 4;
 
 /** The Luhn digit that completes the given digits. */
 export const checkDigit = (digits: string): string => {
@@ -32,7 +32,6 @@ export type CardStatus = (typeof CARD_STATUSES)[number];
 
 /** `issue` is the block that a new card travels under; its holder lifts it on receiving the card. */
 export const BLOCK_SOURCES = ['holder', 'bank', 'issue'] as const;
-export type BlockSource = (typeof BLOCK_SOURCES)[number];
 
 /** A blocked card can be blocked again: that defeats an Unblock still on its way, or hands the block to the bank. */
 const STATUSES_ALLOWING = {

@@ -9,9 +9,9 @@ export const PLAN_STATUSES = ['requested', 'active', 'closed', 'rejected'] as co
 export type PlanStatus = (typeof PLAN_STATUSES)[number];
 
 /** A purchase must be above this. */
-export const EMI_THRESHOLD: Paise = rupees(5000);
+const EMI_THRESHOLD: Paise = rupees(5000);
 
-export const EMI_BARRED_CATEGORIES: readonly Category[] = ['cash_withdrawal', 'jewellery'];
+const EMI_BARRED_CATEGORIES: readonly Category[] = ['cash_withdrawal', 'jewellery'];
 
 export const emiRatePercent = (months: Tenure): number => (months <= 9 ? 13 : 14);
 

@@ -56,13 +56,12 @@ const serveUntilStopped = async (settings: ServerSettings): Promise<void> => {
   collectDefaultMetrics({register: metrics.registry});
   const metricsApp = new Hono().get('/metrics', async c => c.body(await metrics.report(), 200, {'content-type': metrics.registry.contentType}));
   const queuePool = openPool(settings.DATABASE_URL, QUEUE_CONNECTIONS, log);
-  const worker = await startWorker(deps, queuePool);
+  const worker = startWorker(deps, queuePool);
   const metricsServer = await listen(metricsApp, settings.METRICS_HOST, settings.METRICS_PORT);
   const server = await listen(createApp(deps).route('/', webApp(built('../../app/dist'))), settings.HOST, settings.PORT);
   log.info({host: settings.HOST, port: settings.PORT}, 'listening');
 
-  // An instance whose worker has died must not look healthy, so that ends it too.
-  await Promise.race([stopped, worker.promise]);
+  await stopped;
   log.info('draining');
   await Promise.all([drain(server), drain(metricsServer), worker.stop()]);
   await Promise.all([db.$client.end(), queuePool.end(), deps.printer.close(), deps.mail.close()]);

@@ -2,11 +2,12 @@ import {rupees} from '@saakh/core';
 import {describeOrder, moveOrder} from '@saakh/dev/gateway/orders';
 import {sendWebhook} from '@saakh/dev/outside/standIns';
 import {WEBHOOK_SECRET} from '@saakh/dev/settings';
+import {startWorker} from '@saakh/server/jobs/worker';
 import {sweepPayments} from '@saakh/server/payments/sweepPayments';
 import {SIGNATURE_HEADER, signWebhook, WEBHOOK_PATH} from '@saakh/server/ports/gateway';
 import {expect, test, vi} from 'vitest';
 
-import {anyUrl, atOnce, cardholder, deps, instanceWith, ok, only, passTime, runJobs, sql, standIns} from './system';
+import {anyUrl, atOnce, cardholder, deps, instanceWith, logged, ok, only, passTime, runJobs, sql, standIns} from './system';
 
 const paying = async () => {
   const me = await cardholder();
@@ -80,6 +81,18 @@ test('a credit held by a worker that died is queued again', async () => {
   expect(credits()).toHaveLength(0);
   await sweep();
   expect(credits()).toHaveLength(1);
+});
+
+test("credits go on being made after the queue loses its database in the middle of a job's bookkeeping", async () => {
+  const [first, second] = [await paying(), await paying()];
+  await sql('create trigger cut before delete on graphile_worker._private_jobs execute function refuse_audit_change()');
+  const worker = startWorker(deps, deps.db.$client);
+  await standIns.settle(first.order.reference, 'success');
+  await expect.poll(() => logged.join(), {timeout: 20_000}).toContain('Failed to complete jobs');
+  await sql('drop trigger cut on graphile_worker._private_jobs');
+  await standIns.settle(second.order.reference, 'success');
+  await expect.poll(second.credits, {timeout: 20_000}).toHaveLength(1);
+  await worker.stop();
 });
 
 test('success never turns back', async () => {

@@ -28,7 +28,6 @@ export {default as HouseIcon} from 'lucide-react-native/icons/house';
 export {default as IndianRupeeIcon} from 'lucide-react-native/icons/indian-rupee';
 export {default as InfoIcon} from 'lucide-react-native/icons/info';
 export {default as KeyRoundIcon} from 'lucide-react-native/icons/key-round';
-export {default as LandmarkIcon} from 'lucide-react-native/icons/landmark';
 export {default as LanguagesIcon} from 'lucide-react-native/icons/languages';
 export {default as ListIcon} from 'lucide-react-native/icons/list';
 export {default as LockIcon} from 'lucide-react-native/icons/lock';

@@ -18,7 +18,7 @@ export * as fields from './fields';
 export {type Checkout, type PayerBank, payerBank, type Payment} from './payments';
 export {type RequestStep, requestStep, type ServiceRequest, versionedControls} from './requests';
 export type {Route} from './route';
-export {type ClosedCycle, closedCycle, type Statement} from './statements';
+export {type ClosedCycle, closedCycle} from './statements';
 export type {CycleChoice, Posting, Spending, Transaction, TransactionDetail, TransactionFilters, TransactionPage} from './transactions';
 export {posting} from './transactions';
 

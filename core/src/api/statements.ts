@@ -22,7 +22,6 @@ export const closedCycle = z.object({
 export type ClosedCycle = z.infer<typeof closedCycle>;
 
 const statement = z.object({id, cardId: outsideId, fromDate: date, toDate: date, fileUri: z.string(), fileName: z.string(), generatedAt: instant});
-export type Statement = z.infer<typeof statement>;
 
 export const statementRoutes = {
   'GET /statements/cycles': {

@@ -1,3 +1,5 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+
 import {Logger, run, type Runner, type RunnerOptions, type Task} from 'graphile-worker';
 import type pg from 'pg';
 
@@ -51,8 +53,26 @@ export const workerOptions = (deps: Deps, pgPool: pg.Pool): RunnerOptions => {
   };
 };
 
-/** Only when batching does the queue retry a job's bookkeeping. Otherwise a connection cut at that moment ends the process. */
+/** A connection cut during a job's bookkeeping stops the runner if that is batched, and otherwise the whole process. */
 const BATCHING = {worker: {completeJobBatchDelay: 50, failJobBatchDelay: 50}};
 
-export const startWorker = (deps: Deps, pgPool: pg.Pool): Promise<Runner> =>
-  run({...workerOptions(deps, pgPool), concurrency: JOBS_AT_ONCE, crontab: CRONTAB, preset: BATCHING});
+/** Runs jobs until told to stop, starting a new runner whenever one gives up. */
+export const startWorker = (deps: Deps, pgPool: pg.Pool): {stop: () => Promise<void>} => {
+  let isStopping = false;
+  let runner: Promise<Runner> | undefined;
+
+  const keepRunning = async (): Promise<void> => {
+    while (!isStopping) {
+      runner = run({...workerOptions(deps, pgPool), concurrency: JOBS_AT_ONCE, crontab: CRONTAB, preset: BATCHING});
+      await runner.then(started => started.promise).catch((error: unknown) => deps.log.error({error: describeError(error)}, 'job runner failed'));
+      if (!isStopping) await sleep(1000);
+    }
+  };
+  const running = keepRunning();
+
+  const stop = async (): Promise<void> => {
+    isStopping = true;
+    await Promise.allSettled([runner?.then(started => started.stop()), running]);
+  };
+  return {stop};
+};
