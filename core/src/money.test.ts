@@ -25,12 +25,14 @@ test.each([
   ['₹ 5,000/-', 500000],
   ['1\u00a0234.5', 123450],
   ['\u200e५००', 50000],
+  ['1 00 000', 10000000],
   ['.5', 50],
   ['100.', 10000],
 ])('%s is %i paise', (text, paise) => expect(parseRupees(text)).toEqual({paise}));
 
 test.each([
   ['100,50', 'unclear_comma'],
+  ['100 50', 'unclear_comma'],
   ['1.000,50', 'unclear_comma'],
   ['100.005', 'too_many_decimals'],
   ['1e3', 'not_a_number'],

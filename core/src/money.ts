@@ -42,6 +42,7 @@ const UNGROUPED_INDIAN_OR_WESTERN = /^(\d*|\d{1,2}(,\d\d)*,\d{3}|\d{1,3}(,\d{3})
 
 export const parseRupees = (text: string): {paise: Paise; problem?: undefined} | {paise?: undefined; problem: RupeesProblem} => {
   const bare = plainText(text)
+    .replace(/(\d) (?=\d)/g, '$1,')
     .replace(/ /g, '')
     .replace(/^(-?)(₹|rs\.?|inr|रु\.?)/i, '$1')
     .replace(/(\/-|₹|rs\.?|inr|rupees?)$/i, '');
