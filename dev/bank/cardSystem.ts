@@ -62,7 +62,8 @@ export const standInCardSystem = (bank: Bank): CardSystem => {
       Object.fromEntries([...PAYMENT_METHODS, ...CHARGED_SERVICES].map(action => [action, withGst(accountOf(input).tariff[action])])) as Charges,
     quoteEmi: async input => {
       const purchase = findPosting(accountOf(input), input.txnId);
-      if (!purchase || !isConvertible(purchase)) return {offered: false, note: 'Only purchases can be converted.'};
+      if (purchase?.emiConverted) return {offered: false, code: 'already_converted', note: null};
+      if (!purchase || !isConvertible(purchase)) return {offered: false, code: 'not_eligible', note: 'Only purchases can be converted.'};
       return {offered: true, charge: emiCharge(accountOf(input).tariff, purchase.amount), gstPercent: GST_PERCENT};
     },
     sendCommand: async command => {

@@ -14,7 +14,7 @@ export const quotePurchase = async (deps: Deps, held: HeldCard, txnId: string): 
   if (transaction.emiConverted) throw new Refusal('already_converted');
   if (!transaction.emiEligible) throw new Refusal('not_eligible');
   const quote = await deps.cardSystem.quoteEmi({accountId: held.account.accountId, txnId});
-  if (!quote.offered) throw new Refusal('not_eligible', {reason: quote.note});
+  if (!quote.offered) throw new Refusal(quote.code, {reason: quote.note ?? undefined});
   return {transaction, charge: quote.charge, gstPercent: quote.gstPercent, options: TENURES.map(months => emiOption(transaction.amount, months))};
 };
 

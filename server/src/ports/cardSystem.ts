@@ -79,7 +79,7 @@ export const cardSystemOperations = {
     input: oneAccount.extend({txnId: outsideId}),
     output: z.discriminatedUnion('offered', [
       z.object({offered: z.literal(true), charge, gstPercent: percent}),
-      z.object({offered: z.literal(false), note: text(500)}),
+      z.object({offered: z.literal(false), code: z.enum(['not_eligible', 'already_converted']), note: text(500).nullable()}),
     ]),
   },
   getPinKey: {
