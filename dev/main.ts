@@ -53,7 +53,7 @@ const develop = async (): Promise<void> => {
   const appOrigins = [places.app.host, 'localhost', '127.0.0.1'].map(host => urlOf({...places.app, host}));
   const {deps} = await startSourceServer({db, log, standIns, appOrigins, place: places.api});
   standIns.announce = order => sendWebhook(urlOf({...places.api, host: '127.0.0.1'}), order);
-  const worker = startWorker(deps, db.$client);
+  const worker = startWorker(deps);
   await serve(() => bankDesk({standIns, deps, samples: world.samples}), places.desk);
 
   console.log(greeting(places, world.samples));

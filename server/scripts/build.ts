@@ -11,7 +11,7 @@ const inServer = (path: string): string => join(import.meta.dirname, '..', path)
 
 await rm(inServer('dist'), {recursive: true, force: true});
 await build({
-  entryPoints: {main: inServer('src/main.ts'), drawStatement: inServer('src/statements/pdf/drawStatement.ts')},
+  entryPoints: {main: inServer('src/main.ts'), jobs: inServer('src/jobs/thread.ts'), drawStatement: inServer('src/statements/pdf/drawStatement.ts')},
   outdir: inServer('dist'),
   bundle: true,
   platform: 'node',

@@ -86,7 +86,7 @@ test('a credit held by a worker that died is queued again', async () => {
 test("credits go on being made after the queue loses its database in the middle of a job's bookkeeping", async () => {
   const [first, second] = [await paying(), await paying()];
   await sql('create trigger cut before delete on graphile_worker._private_jobs execute function refuse_audit_change()');
-  const worker = startWorker(deps, deps.db.$client);
+  const worker = startWorker(deps);
   await standIns.settle(first.order.reference, 'success');
   await expect.poll(() => logged.join(), {timeout: 20_000}).toContain('Failed to complete jobs');
   await sql('drop trigger cut on graphile_worker._private_jobs');

@@ -65,7 +65,7 @@ export const passTime = seconds => vi.setSystemTime(Date.now() + seconds * 1000)
 /** Runs every queued job once, those waiting for a retry included. */
 export const runJobs = async () => {
   await sql('select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())');
-  await runOnce({...workerOptions(deps, deps.db.$client), concurrency: 4});
+  await runOnce({...workerOptions(deps), concurrency: 4});
 };
 
 export const atOnce = call => Promise.all(Array.from({length: 20}, (_, index) => call(index)));

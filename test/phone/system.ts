@@ -23,7 +23,7 @@ const [databaseUrl, standIns, log] = [await createScratchDatabase(), await start
 const db = openDatabase(databaseUrl, 10, log);
 await migrateDatabase(db, MIGRATIONS);
 const server = await startSourceServer({db, log, standIns});
-const worker = startWorker(server.deps, db.$client);
+const worker = startWorker(server.deps);
 standIns.announce = order => sendWebhook(server.url, order);
 
 const accountOf = ({account}) => standIns.bank.accounts[account.accountId];

@@ -1,7 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 
 import {Logger, run, type Runner, type RunnerOptions, type Task} from 'graphile-worker';
-import type pg from 'pg';
 
 import {sweepCommands} from '../commands/readBack';
 import type {Deps} from '../deps';
@@ -24,7 +23,7 @@ const CRONTAB = `
 
 const JOBS_AT_ONCE = 10;
 
-export const workerOptions = (deps: Deps, pgPool: pg.Pool): RunnerOptions => {
+export const workerOptions = (deps: Deps): RunnerOptions => {
   const task =
     (work: (payload: never) => Promise<void>): Task =>
     (payload, {job}) =>
@@ -36,7 +35,7 @@ export const workerOptions = (deps: Deps, pgPool: pg.Pool): RunnerOptions => {
       });
 
   return {
-    pgPool,
+    pgPool: deps.db.$client,
     noHandleSignals: true,
     logger: new Logger(() => (level, message, meta) => {
       if (level === 'error' && !meta?.job) deps.log.warn({worker: message.split('\n')[0]}, 'job queue trouble');
@@ -54,16 +53,16 @@ export const workerOptions = (deps: Deps, pgPool: pg.Pool): RunnerOptions => {
 };
 
 /** A connection cut during a job's bookkeeping stops the runner if that is batched, and otherwise the whole process. */
-const BATCHING = {worker: {completeJobBatchDelay: 50, failJobBatchDelay: 50}};
+const BATCHING = {worker: {localQueue: {size: JOBS_AT_ONCE}, completeJobBatchDelay: 50, failJobBatchDelay: 50}};
 
 /** Runs jobs until told to stop, starting a new runner whenever one gives up. */
-export const startWorker = (deps: Deps, pgPool: pg.Pool): {stop: () => Promise<void>} => {
+export const startWorker = (deps: Deps): {stop: () => Promise<void>} => {
   let isStopping = false;
   let runner: Promise<Runner> | undefined;
 
   const keepRunning = async (): Promise<void> => {
     while (!isStopping) {
-      runner = run({...workerOptions(deps, pgPool), concurrency: JOBS_AT_ONCE, crontab: CRONTAB, preset: BATCHING});
+      runner = run({...workerOptions(deps), concurrency: JOBS_AT_ONCE, crontab: CRONTAB, preset: BATCHING});
       await runner.then(started => started.promise).catch((error: unknown) => deps.log.error({error: describeError(error)}, 'job runner failed'));
       if (!isStopping) await sleep(1000);
     }

@@ -8,12 +8,14 @@ import {commands, isUnresolved} from '../commands/tables';
 import type {Database} from '../database/connection';
 import {isOpen, isUncredited, payments} from '../payments/tables';
 
+export type Tally = {inc: (labels: Record<string, string>) => void};
+
 export type Metrics = {
   registry: Registry;
   requests: Histogram<'route' | 'status'>;
   shed: Counter;
-  outsideFailures: Counter<'system' | 'operation'>;
-  gatewayMismatches: Counter;
+  outsideFailures: Tally;
+  gatewayMismatches: Tally;
   report: () => Promise<string>;
 };
 

@@ -51,7 +51,7 @@ const move = async (deps: Deps, payment: PaymentRow, order: GatewayOrder | null)
 export const settle = async (deps: Deps, payment: PaymentRow, order: GatewayOrder | null): Promise<PaymentRow> => {
   if (order && (order.reference !== payment.reference || order.amount !== payment.amount + chargeTotal(payment.charge))) {
     deps.log.error({reference: payment.reference}, "the gateway's order does not match the payment");
-    deps.metrics.gatewayMismatches.inc();
+    deps.metrics.gatewayMismatches.inc({});
     throw new Refusal('gateway_unavailable');
   }
   return (await move(deps, payment, order)) ?? ownPayment(deps.db, payment, payment.id);
