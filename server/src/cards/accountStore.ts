@@ -1,16 +1,16 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, sql} from 'drizzle-orm';
 
-import {batched} from '../database/batched';
+import {batched, batchedWrite} from '../database/batched';
 import type {Queryable} from '../database/connection';
+import {asInserted} from '../database/given';
 import {arg, prepared} from '../database/prepared';
 import type {Deps, Owner} from '../deps';
 import {type AccountRow, cardAccounts} from './tables';
 import type {CardAccount} from '../ports/cardSystem';
 
 const isOwners = eq(cardAccounts.cardholderId, arg('cardholderId'));
-const latest = {cardholderId: arg('cardholderId'), version: arg('version'), summary: arg('summary'), asOf: arg('asOf')};
-
 const byHolder = {cardholderId: cardAccounts.cardholderId};
+const REPLACED = {...byHolder, version: cardAccounts.version, summary: cardAccounts.summary, asOf: cardAccounts.asOf};
 
 const selectAccounts = batched('select_accounts', byHolder, (db, matches) => db.select().from(cardAccounts).where(matches));
 const selectVersions = batched('select_account_versions', byHolder, (db, matches) =>
@@ -19,11 +19,12 @@ const selectVersions = batched('select_account_versions', byHolder, (db, matches
     .from(cardAccounts)
     .where(matches),
 );
-const upsertAccount = prepared('upsert_account', db =>
+const upsertAccount = batchedWrite('upsert_accounts', 'accountId', getTableColumns(cardAccounts), (db, accounts) =>
   db
     .insert(cardAccounts)
-    .values({accountId: arg('accountId'), ...latest})
-    .onConflictDoUpdate({target: cardAccounts.accountId, set: latest, setWhere: sql`${cardAccounts.version} <= excluded.version`}),
+    .select(sql`select * from ${accounts}`)
+    .onConflictDoUpdate({target: cardAccounts.accountId, set: asInserted(REPLACED), setWhere: sql`${cardAccounts.version} <= excluded.version`})
+    .returning({accountId: cardAccounts.accountId}),
 );
 const deleteAccount = prepared('delete_account', db => db.delete(cardAccounts).where(and(isOwners, eq(cardAccounts.accountId, arg('accountId')))));
 
@@ -39,6 +40,7 @@ export const storeAccount = async (db: Queryable, {cardholderId}: Owner, account
     version: account.version,
     summary: withRetailCards(account),
     asOf: new Date(),
+    syncComplete: false,
   });
 };
 

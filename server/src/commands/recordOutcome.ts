@@ -2,32 +2,49 @@ import {isRequestOpen} from '@saakh/core';
 import {and, eq, sql} from 'drizzle-orm';
 
 import {HOUR, inSeconds} from '../clock';
+import {batchedWrite} from '../database/batched';
+import {asGiven, given} from '../database/given';
 import {arg, prepared} from '../database/prepared';
 import type {Deps} from '../deps';
 import {type CommandRow, commands, isConfirming} from './tables';
 import {commandNotice} from './wording';
-import {EVENT_RECORDED, eventOf} from '../operations/events';
+import {EVENT, eventOf, recorded} from '../operations/events';
 import type {CommandRecord} from '../ports/cardCommands';
 
 /** The card system's record, or, with no version, our own finding that the command never arrived. */
 export type Outcome = Omit<CommandRecord, 'commandId' | 'version'> & {version: number | null};
 
-const isThis = eq(commands.id, arg('id'));
-const reread = prepared('command_by_id', db => db.select().from(commands).where(isThis));
-const replaceIfUnchanged = prepared('record_outcome', db =>
+const {id, bankVersion, status, rejection, promisedBy, timeline, nextReadAt} = commands;
+const PROGRESS = {bankVersion, status, rejection, promisedBy, timeline, nextReadAt};
+
+const reread = prepared('command_by_id', db =>
   db
-    .update(commands)
-    .set({
-      bankVersion: arg('bankVersion'),
-      status: arg('status'),
-      rejection: arg('rejection'),
-      promisedBy: arg('promisedBy'),
-      timeline: arg('timeline'),
-      nextReadAt: arg('nextReadAt'),
-    })
-    .where(and(isThis, eq(commands.status, arg('statusWas')), sql`${commands.bankVersion} is not distinct from ${arg('versionWas')}`))
-    .returning({EVENT_RECORDED}),
+    .select()
+    .from(commands)
+    .where(eq(id, arg('id'))),
 );
+const replaceIfUnchanged = batchedWrite(
+  'record_outcomes',
+  'id',
+  {id, ...PROGRESS, statusWas: status, versionWas: bankVersion, ...EVENT},
+  (db, outcomes) =>
+    db
+      .update(commands)
+      .set(asGiven(PROGRESS))
+      .from(outcomes)
+      .where(and(eq(id, given('id')), eq(status, given('statusWas')), sql`${bankVersion} is not distinct from ${given('versionWas')}`))
+      .returning({id, recorded: recorded(given('event'))}),
+);
+
+const withOutcome = (command: CommandRow, outcome: Outcome): CommandRow => ({
+  ...command,
+  bankVersion: outcome.version,
+  status: outcome.status,
+  rejection: outcome.rejection,
+  promisedBy: outcome.promisedBy,
+  timeline: outcome.timeline,
+  nextReadAt: isRequestOpen(outcome.status) ? inSeconds(HOUR) : null,
+});
 
 const isNews = (command: CommandRow, {version}: Outcome): boolean =>
   version === null ? isConfirming(command) : version > (command.bankVersion ?? -1);
@@ -40,22 +57,12 @@ export const recordOutcome = async (
   {holderIsWaiting = false}: {holderIsWaiting?: boolean} = {},
 ): Promise<CommandRow> => {
   if (!isNews(before, outcome)) return before;
-  const {version, status, rejection, promisedBy, timeline} = outcome;
-  const after = {
-    ...before,
-    bankVersion: version,
-    status,
-    rejection,
-    promisedBy,
-    timeline,
-    nextReadAt: isRequestOpen(status) ? inSeconds(HOUR) : null,
-  };
-  const isMilestone = isConfirming(before) || (status !== before.status && !isRequestOpen(status));
-  const isRefusedOnScreen = holderIsWaiting && status === 'rejected';
+  const after = withOutcome(before, outcome);
+  const isMilestone = isConfirming(before) || (after.status !== before.status && !isRequestOpen(after.status));
+  const isRefusedOnScreen = holderIsWaiting && after.status === 'rejected';
 
-  const {event} = eventOf(`${after.type}_${status}`, after, isMilestone && !isRefusedOnScreen ? commandNotice(after) : undefined);
-  const was = {statusWas: before.status, versionWas: before.bankVersion};
-  const replaced = await replaceIfUnchanged(deps.db, {...after, ...was, event, timeline: JSON.stringify(timeline)});
-  const [overtakenBy] = replaced.length > 0 ? [] : await reread(deps.db, before);
+  const {event} = eventOf(`${after.type}_${after.status}`, after, isMilestone && !isRefusedOnScreen ? commandNotice(after) : undefined);
+  const replaced = await replaceIfUnchanged(deps.db, Object.assign({statusWas: before.status, versionWas: before.bankVersion, event}, after));
+  const [overtakenBy] = replaced ? [] : await reread(deps.db, before);
   return overtakenBy ? recordOutcome(deps, overtakenBy, outcome, {holderIsWaiting}) : after;
 };

@@ -84,8 +84,11 @@ const storeAndSend = async (deps: Deps, session: Session, order: Order): Promise
     .sendCommand({commandId: id, reference, deadline: deadline.toISOString(), accountId, cardId, charge, instruction})
     .catch(ifUnavailable);
   if (reply?.record.commandId !== id || reply.account.accountId !== accountId) return command;
-  if (reply.account.version !== held.account.version) await storeAccount(deps.db, session, reply.account);
-  return recordOutcome(deps, command, reply.record, {holderIsWaiting: true});
+  const [answered] = await Promise.all([
+    recordOutcome(deps, command, reply.record, {holderIsWaiting: true}),
+    reply.account.version !== held.account.version && storeAccount(deps.db, session, reply.account),
+  ]);
+  return answered;
 };
 
 /** Stores, sends and reads back a card command, at most once for its key. The result is still confirming if the outcome is unknown. */

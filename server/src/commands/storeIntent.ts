@@ -1,12 +1,13 @@
 import type {ErrorCode} from '@saakh/core';
 import type {CodeIntent, Confirmation} from '@saakh/core/api';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, getTableColumns, sql} from 'drizzle-orm';
 
-import {withCode} from '../codes/withCode';
-import type {Queryable} from '../database/connection';
-import {arg, prepared, wholeRow} from '../database/prepared';
+import {ATTEMPT, attemptOf, returnCode, tryCodes, verdictOn} from '../codes/tryCode';
+import {batchedWrite} from '../database/batched';
+import {given, givenColumns} from '../database/given';
+import {arg, prepared} from '../database/prepared';
 import type {Deps, Session} from '../deps';
-import {EVENT_RECORDED, eventOf} from '../operations/events';
+import {EVENT, eventOf, recorded} from '../operations/events';
 import {Refusal} from '../refusal';
 import {readBack} from './readBack';
 import {type CommandRow, commands, isStillOpen} from './tables';
@@ -16,9 +17,28 @@ export type CodeCheck = {confirmation: Confirmation; intent: CodeIntent};
 /** What it means when a unique index turns a command away. */
 const CLASHES: Partial<Record<CommandRow['type'], ErrorCode>> = {emi: 'already_converted', dispute: 'dispute_open', replacement: 'replacement_open'};
 
-const insertCommand = prepared('insert_command', db =>
-  db.insert(commands).values(wholeRow(commands)).onConflictDoNothing().returning({EVENT_RECORDED}),
-);
+const spendAndInsert = batchedWrite('store_intents', 'cardholderId', {...getTableColumns(commands), ...ATTEMPT, ...EVENT}, (db, intents) => {
+  const tried = db.$with('tried').as(tryCodes(db, intents));
+  const isConfirmed = sql`${given('challengeId')} is null or ${given('challengeId')} in (select id from tried where used_at is not null and cardholder_id = ${given('cardholderId')})`;
+  const stored = db.$with('stored').as(
+    db
+      .insert(commands)
+      .select(sql`select ${givenColumns(commands)} from ${intents} where ${isConfirmed}`)
+      .onConflictDoNothing()
+      .returning({id: commands.id}),
+  );
+  return db
+    .with(tried, stored)
+    .select({
+      cardholderId: given('cardholderId'),
+      tried: {wrongTries: tried.wrongTries, cardholderId: tried.cardholderId, usedAt: tried.usedAt},
+      storedId: stored.id,
+      recorded: sql`case when ${stored.id} is not null then ${recorded(given('event'))} end`,
+    })
+    .from(intents)
+    .leftJoin(tried, and(eq(tried.id, given('challengeId')), eq(tried.cardholderId, given('cardholderId'))))
+    .leftJoin(stored, eq(stored.id, given('id')));
+});
 const openOfType = prepared('open_commands_of_type', db =>
   db
     .select()
@@ -26,20 +46,26 @@ const openOfType = prepared('open_commands_of_type', db =>
     .where(and(eq(commands.accountId, arg('accountId')), eq(commands.type, arg('type')), isStillOpen)),
 );
 
-/** Spends the code and stores the command together, or does neither. */
-export const storeIntent = async (deps: Deps, {cardholderId, address}: Session, command: CommandRow, code: CodeCheck | undefined): Promise<void> => {
-  const clash = CLASHES[command.type];
-  const insert = async (tx: Queryable): Promise<void> => {
-    const inserted = await insertCommand(tx, {...command, ...eventOf(`${command.type}_asked`, {...command, address})});
-    if (inserted.length === 0) throw new Refusal(clash ?? 'key_reused');
-  };
-  const store = (): Promise<void> =>
-    code ? withCode(deps, code.confirmation, {...code.intent, cardholderId, cardId: command.cardId}, insert) : insert(deps.db);
+/** False if a unique index turned the command away, which leaves its code good. */
+const store = async (deps: Deps, {cardholderId, address}: Session, command: CommandRow, code: CodeCheck | undefined): Promise<boolean> => {
+  const attempt = code && attemptOf(deps, code.confirmation, {...code.intent, cardholderId, cardId: command.cardId});
+  const asked = eventOf(`${command.type}_asked`, {cardholderId, cardId: command.cardId, reference: command.reference, address});
+  const outcome = await spendAndInsert(deps.db, Object.assign(asked, command, attempt));
+  if (outcome?.storedId) return true;
+  if (attempt) {
+    const verdict = await verdictOn(deps.db, attempt, outcome?.tried);
+    if (verdict instanceof Refusal) throw verdict;
+    await returnCode(deps.db, attempt);
+  }
+  return false;
+};
 
-  await store().catch(async (error: unknown) => {
-    if (!(error instanceof Refusal) || error.code !== clash) throw error;
-    // Staff may have closed the one in the way since we last looked.
-    await readBack(deps, await openOfType(deps.db, command));
-    await store();
-  });
+/** Spends the code and stores the command, in one statement. */
+export const storeIntent = async (deps: Deps, session: Session, command: CommandRow, code: CodeCheck | undefined): Promise<void> => {
+  if (await store(deps, session, command, code)) return;
+  const clash = CLASHES[command.type];
+  if (!clash) throw new Refusal('key_reused');
+  // Staff may have closed the one in the way since we last looked.
+  await readBack(deps, await openOfType(deps.db, command));
+  if (!(await store(deps, session, command, code))) throw new Refusal(clash);
 };

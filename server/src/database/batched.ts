@@ -1,56 +1,74 @@
-import DataLoader from 'dataloader';
 import {and, type Column, type SQL, sql, type SQLWrapper} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 
 import type {Queryable} from './connection';
-import {arg, perConnection, type Preparable, prepared, type Prepared, type Values} from './prepared';
+import {give, givenRows, type Shape} from './given';
+import {arg, type Preparable, prepared, type Prepared, type Values} from './prepared';
+import {orEachAlone, together} from './together';
 
-/** Requests that arrive in the same turn of the event loop share one query, whose every `arg` is an array of their values. Nothing is cached. */
-const shared = <Row>(select: Prepared<Row[]>, isFor: (row: Row, values: Values, index: number) => boolean): Prepared<Row[]> => {
-  const loaderFor = perConnection(db => {
-    const load = async (batch: readonly Values[]): Promise<Row[][]> => {
-      const rows = await select(db, Object.fromEntries(Object.keys(batch[0] ?? {}).map(field => [field, batch.map(values => values[field])])));
-      return batch.map((values, index) => rows.filter(row => isFor(row, values, index)));
-    };
-    return new DataLoader(load, {cache: false, maxBatchSize: 50, batchScheduleFn: setImmediate});
-  });
-  return (db, values) => loaderFor(db).load(values);
-};
-
-/** A shared lookup by key. `build` gets the condition that matches any caller's `keys`, and its rows include them. */
+/** A lookup by key that requests share. `build` gets the condition that matches any caller's `keys`, and its rows include them. Every `arg` is an array of the callers' values. */
 export const batched = <Key extends string, Row extends Record<Key, unknown>>(
   name: string,
   keys: Record<Key, Column>,
   build: (db: Queryable, matches: SQL | undefined) => Preparable<Row[]>,
 ): ((db: Queryable, values: Record<Key, string> & Values) => Promise<Row[]>) => {
   const names = Object.keys(keys) as Key[];
-  const matches = and(...names.map(key => sql`${keys[key]} = any(${arg(key)})`));
-  return shared(
-    prepared(name, db => build(db, matches)),
-    (row, values) => names.every(key => row[key] === values[key]),
+  const statement = prepared(name, db => build(db, and(...names.map(key => sql`${keys[key]} = any(${arg(key)})`))));
+  return together(
+    orEachAlone(async (db, callers) => {
+      const arrays = Object.keys(callers[0] ?? {}).map(field => [field, callers.map(values => values[field])]);
+      const rows = await statement(db, Object.fromEntries(arrays));
+      return callers.map(values => rows.filter(row => names.every(key => row[key] === values[key])));
+    }),
   );
 };
 
-/** One caller's value, in a query built for `batchedPerCaller`. */
-export const given = (name: string): SQL => sql`given.${sql.identifier(name)}`;
-
-/** The same, where each caller has its own limit or filters. `page` is one caller's query, which gives the `fields` by their column names. It runs once for each, so its order holds. */
+/** A read that requests share, where each has its own limit or filters. `page` is one caller's query over its `given` values, and gives the `fields` by their column names. */
 export const batchedPerCaller = <Row>(
   name: string,
-  sqlTypes: Record<string, string>,
+  shape: Shape,
   fields: Record<keyof Row, Column>,
   page: (db: Queryable) => SQLWrapper,
 ): Prepared<Row[]> => {
-  const arrays = Object.entries(sqlTypes).map(([field, type]) => sql`${arg(field)}::${sql.raw(type)}[]`);
-  const names = [...Object.keys(sqlTypes), 'caller'].map(field => sql.identifier(field));
-  const row = Object.fromEntries(
-    Object.entries<Column>(fields).map(([field, column]) => [field, sql`page.${sql.identifier(toSnakeCase(field))}`.mapWith(column)]),
-  );
+  const columns = Object.entries<Column>(fields);
+  const cells = columns.map(([field]) => sql`page.${sql.identifier(toSnakeCase(field))}`);
+  // A page comes back as one JSON value, which is far cheaper to decode than its cells one by one.
   const statement = prepared(name, db =>
-    db
-      .select({caller: sql<number>`given.caller::int`, row})
-      .from(sql`unnest${arrays} with ordinality as given${names}, lateral (${page(db).getSQL()}) page`),
+    db.select({rows: sql<unknown[][]>`to_json(array(select json_build_array${cells} from (${page(db).getSQL()}) page))`}).from(givenRows(shape)),
   );
-  const select = shared(statement, ({caller}, _, index) => caller === index + 1);
-  return async (db, values) => (await select(db, values)).map(found => found.row as Row);
+  const decode = (values: unknown[]): Row => {
+    const row: Values = {};
+    columns.forEach(([field, column], index) => (row[field] = values[index] === null ? null : column.mapFromDriverValue(values[index])));
+    return row as Row;
+  };
+  return together(orEachAlone(async (db, callers) => (await statement(db, give(shape, callers))).map(({rows}) => rows.map(decode))));
+};
+
+/**
+ * A change that requests share, and so commit together. `build` gets their values as `givenRows`, and returns at most one row for each, with its `key`.
+ * Callers with the same key take turns, exactly as if each had a statement of its own. The rest go in key order, so that two statements cannot deadlock.
+ */
+export const batchedWrite = <Key extends string, Row extends Record<Key, unknown>>(
+  name: string,
+  key: Key,
+  shape: Shape,
+  build: (db: Queryable, callers: SQL) => Preparable<Row[]>,
+): ((db: Queryable, values: Record<Key, string> & Values) => Promise<Row | undefined>) => {
+  const statement = prepared(name, db => build(db, givenRows(shape)));
+  const keyOf = (values: Values): string => values[key] as string;
+  const write = orEachAlone(async (db, callers) => {
+    const rows = await statement(db, give(shape, callers));
+    return callers.map(values => rows.find(row => row[key] === values[key]));
+  });
+
+  return together(async (db, callers) => {
+    const results = new Map<Values, Row | Error | undefined>();
+    let waiting = callers.toSorted((a, b) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b)));
+    while (waiting.length > 0) {
+      const turn = waiting.filter((values, index, all) => values[key] !== all[index - 1]?.[key]);
+      (await write(db, turn)).forEach((result, index) => results.set(turn[index] as Values, result));
+      waiting = waiting.filter(values => !results.has(values));
+    }
+    return callers.map(values => results.get(values));
+  });
 };

@@ -21,8 +21,12 @@ export const eventOf = (name: string, {cardholderId, cardId, reference, address}
   return {event: {name, at: new Date(), cardholderId, cardId, reference, address, jobs: [...jobs, ...notices]}};
 };
 
-/** Records the statement's `event`. Put in a `returning`, it happens exactly if a row changed, with no transaction around it. */
-export const EVENT_RECORDED: SQL = sql`record_event(${arg('event')})`;
+/** Records an event. Put in a `returning`, it happens exactly if a row changed, with no transaction around it. */
+export const recorded = (event: SQL): SQL => sql`record_event(${event})`;
+
+export const EVENT = {event: 'json'};
+
+export const EVENT_RECORDED: SQL = recorded(arg('event'));
 
 const record = prepared('record_event', db => db.select({done: sql`true`}).from(EVENT_RECORDED));
 

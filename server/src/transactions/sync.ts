@@ -1,12 +1,12 @@
 import {isEmiEligible, monthOf} from '@saakh/core';
 import type {Posting} from '@saakh/core/api';
 import {and, eq, getTableColumns, sql} from 'drizzle-orm';
-import {toSnakeCase} from 'drizzle-orm/casing';
 
 import {refreshAccounts} from '../cards/accountStore';
 import {type StoredCard, storedCard} from '../cards/heldCard';
 import {type AccountRow, cardAccounts} from '../cards/tables';
 import {transaction} from '../database/connection';
+import {asInserted, give, givenRows} from '../database/given';
 import {arg, prepared} from '../database/prepared';
 import type {Deps, Owner} from '../deps';
 import {enqueue, job, type JobPayloads} from '../jobs/enqueue';
@@ -28,15 +28,13 @@ const advanceCursor = prepared('advance_cursor', db =>
     .where(and(eq(cardAccounts.accountId, arg('accountId')), sql`${cardAccounts.syncCursor} is not distinct from ${arg('syncCursor')}`)),
 );
 
-const COLUMNS = Object.entries(getTableColumns(transactions));
-const ROW_SHAPE = sql.raw(COLUMNS.map(([name, column]) => `"${name}" ${column.getSQLType()}`).join());
-const AS_GIVEN = Object.fromEntries(COLUMNS.map(([name]) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]));
+const ROW = getTableColumns(transactions);
 
 const upsertRows = prepared('upsert_transactions', db =>
   db
     .insert(transactions)
-    .select(sql`select * from json_to_recordset(${arg('rows')}) as given(${ROW_SHAPE})`)
-    .onConflictDoUpdate({target: [transactions.accountId, transactions.txnId], set: AS_GIVEN}),
+    .select(sql`select * from ${givenRows(ROW)}`)
+    .onConflictDoUpdate({target: [transactions.accountId, transactions.txnId], set: asInserted(ROW)}),
 );
 
 const toRow = (accountId: string, posting: Posting): TransactionRow => ({
@@ -53,7 +51,7 @@ const savePage = ({db}: Deps, {accountId, syncCursor}: AccountRow, page: Changes
   transaction(db, async tx => {
     const {rowCount} = await advanceCursor(tx, {accountId, syncCursor, cursor: page.cursor, complete: !page.more});
     const latest = [...new Map(page.transactions.map(posting => [posting.txnId, toRow(accountId, posting)])).values()];
-    if (rowCount) await upsertRows(tx, {rows: JSON.stringify(latest)});
+    if (rowCount) await upsertRows(tx, give(ROW, latest));
     return rowCount === 1;
   });
 
