@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {afterEach, expect, test, vi} from 'vitest';
 
-import {addDays, addMonths, formatDate, indiaDate, indiaTime, parseBirthDate, parseExpiry} from './dates';
+import {addDays, addMonths, daysBetween, formatDate, indiaDate, indiaTime, parseBirthDate, parseExpiry, shiftMonth} from './dates';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -52,3 +52,15 @@ test("India's day starts at 18:30 UTC", () => {
 });
 
 test('a month after 31 January is the end of February', () => expect(addMonths('2028-01-31', 1)).toBe('2028-02-29'));
+
+test('days and months are counted across leap days, years and a change of the clocks', () => {
+  vi.stubEnv('TZ', 'America/Los_Angeles');
+  expect([addDays('2028-02-28', 2), daysBetween('2027-03-01', '2027-04-01'), shiftMonth('2027-01', -11)]).toEqual(['2028-03-01', 31, '2026-02']);
+  fc.assert(
+    fc.property(fc.nat(36_000), fc.integer({min: -400, max: 400}), (from, steps) => {
+      const date = addDays('1990-01-01', from);
+      expect(daysBetween(date, addDays(date, steps))).toBe(steps);
+      expect(shiftMonth(date.slice(0, 7), steps)).toBe(addMonths(date, steps).slice(0, 7));
+    }),
+  );
+});

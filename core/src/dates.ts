@@ -16,6 +16,7 @@ export type CalendarMonth = string;
 type Instant = Date | string | number;
 
 const DATE = 'YYYY-MM-DD';
+const DAY_MS = 86_400_000;
 const INDIA_OFFSET_MS = 330 * 60_000;
 
 const indiaClock = (instant: Instant): string => new Date(new Date(instant).getTime() + INDIA_OFFSET_MS).toISOString();
@@ -29,11 +30,14 @@ export const indiaInstant = (date: CalendarDate, time = '00:00'): Date => new Da
 
 export const monthOf = (date: CalendarDate): CalendarMonth => date.slice(0, 7);
 
-export const addDays = (date: CalendarDate, days: number): CalendarDate => dayjs.utc(date).add(days, 'day').format(DATE);
+export const addDays = (date: CalendarDate, days: number): CalendarDate => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
 export const addMonths = (date: CalendarDate, months: number): CalendarDate => dayjs.utc(date).add(months, 'month').format(DATE);
 
-export const daysBetween = (from: CalendarDate, to: CalendarDate): number => dayjs.utc(to).diff(dayjs.utc(from), 'day');
+export const shiftMonth = (month: CalendarMonth, months: number): CalendarMonth =>
+  monthOf(new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)) - 1 + months)).toISOString());
+
+export const daysBetween = (from: CalendarDate, to: CalendarDate): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 export const monthsBetween = (from: CalendarMonth, to: CalendarMonth): number => dayjs.utc(to).diff(dayjs.utc(from), 'month');
 
@@ -56,8 +60,13 @@ const dateWords = (text: string): string =>
     )
     .join(' ');
 
-const firstMatch = (words: string, patterns: string[]): dayjs.Dayjs | undefined =>
-  patterns.map(pattern => dayjs.utc(words, pattern, true)).find(date => date.isValid());
+const firstMatch = (words: string, patterns: string[]): dayjs.Dayjs | undefined => {
+  for (const pattern of patterns) {
+    const date = dayjs.utc(words, pattern, true);
+    if (date.isValid()) return date;
+  }
+  return undefined;
+};
 
 const BIRTH_DATE_PATTERNS = ['D M YYYY', 'YYYY M D', 'D MMM YYYY', 'D MMMM YYYY', 'MMM D YYYY', 'MMMM D YYYY', 'DDMMYYYY', 'YYYYMMDD'];
 

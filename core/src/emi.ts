@@ -28,10 +28,16 @@ export type Loan = {principal: Paise; annualRatePercent: number; months: number}
 export type ScheduleRow = {interest: Paise; principal: Paise; balance: Paise};
 export type EmiSchedule = {instalment: Paise; totalInterest: Paise; rows: ScheduleRow[]};
 
-export const emiSchedule = ({principal, annualRatePercent, months}: Loan): EmiSchedule => {
+const repayment = ({principal, annualRatePercent, months}: Loan): Omit<EmiSchedule, 'rows'> => {
   const rate = annualRatePercent / 1200;
   const growth = (1 + rate) ** months;
   const instalment = Math.round((principal * rate * growth) / (growth - 1));
+  return {instalment, totalInterest: instalment * months - principal};
+};
+
+export const emiSchedule = (loan: Loan): EmiSchedule => {
+  const {principal, annualRatePercent, months} = loan;
+  const {instalment, totalInterest} = repayment(loan);
   let balance = principal;
   const rows = Array.from({length: months}, (_, month): ScheduleRow => {
     // The last month repays whatever is left, and its interest absorbs the rounding.
@@ -39,7 +45,7 @@ export const emiSchedule = ({principal, annualRatePercent, months}: Loan): EmiSc
     balance -= repaid;
     return {interest: instalment - repaid, principal: repaid, balance};
   });
-  return {instalment, totalInterest: instalment * months - principal, rows};
+  return {instalment, totalInterest, rows};
 };
 
 /** The monthly rate at which the payments are worth what was received, by bisection. */
@@ -78,6 +84,6 @@ export type EmiOption = {months: Tenure; annualRatePercent: number; instalment: 
 
 export const emiOption = (principal: Paise, months: Tenure): EmiOption => {
   const annualRatePercent = emiRatePercent(months);
-  const {instalment, totalInterest} = emiSchedule({principal, annualRatePercent, months});
+  const {instalment, totalInterest} = repayment({principal, annualRatePercent, months});
   return {months, annualRatePercent, instalment, totalInterest};
 };

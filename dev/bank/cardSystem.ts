@@ -17,7 +17,7 @@ const ifDueWithin = (account: Account, days: number): DueAccount[] => {
   return [{cardholderId: account.cardholderId, accountId, lastFour, businessDate, dueDate, totalDue, minimumDue}];
 };
 
-export const standInCardSystem = (bank: Bank): CardSystem => {
+export const standInCardSystem = (bank: Bank, opensPins: boolean): CardSystem => {
   const accountOf = ({accountId}: {accountId: string}): Account => known(bank.accounts[accountId]);
   return {
     getPinKey,
@@ -67,10 +67,12 @@ export const standInCardSystem = (bank: Bank): CardSystem => {
       return {offered: true, charge: emiCharge(accountOf(input).tariff, purchase.amount), gstPercent: GST_PERCENT};
     },
     sendCommand: async command => {
-      const record = receiveCommand(bank, accountOf(command), command, await openPin(command));
+      const record = receiveCommand(bank, accountOf(command), command, opensPins ? await openPin(command) : undefined);
       return {record: {...record}, account: describeAccount(accountOf(command))};
     },
-    findCommands: async input => ({records: input.commandIds.flatMap(id => accountOf(input).commands[id] ?? []).map(({record}) => ({...record}))}),
+    findCommands: async ({commands}) => ({
+      records: commands.flatMap(asked => accountOf(asked).commands[asked.commandId] ?? []).map(({record}) => ({...record})),
+    }),
     creditPayment: async ({paymentId, reference, amount, capturedAt, ...input}) => {
       const account = accountOf(input);
       const postedAt = bankTime(account, new Date(capturedAt));

@@ -40,9 +40,9 @@ export const sendWebhook = (apiUrl: string, order: GatewayOrder, secret: string 
   });
 };
 
-type Options = {world?: World; place?: Place; onMessage?: (message: Message) => void};
+type Options = {world?: World; place?: Place; onMessage?: (message: Message) => void; opensPins?: boolean};
 
-export const startStandIns = async ({world = newWorld(), place, onMessage}: Options = {}): Promise<StandIns> => {
+export const startStandIns = async ({world = newWorld(), place, onMessage, opensPins = true}: Options = {}): Promise<StandIns> => {
   const troubles: Troubles = {};
   const receive = (arriving: Omit<Message, 'at'>): Record<string, never> => {
     const message = {...arriving, at: new Date().toISOString()};
@@ -52,7 +52,7 @@ export const startStandIns = async ({world = newWorld(), place, onMessage}: Opti
   };
   const gateway = standInGateway(world.orders, reference => `${standIns.url}/pay/${reference}`);
   const ports = {
-    cardSystem: withTroubles(troubles, 'cardSystem', cardSystemOperations, standInCardSystem(world.bank)),
+    cardSystem: withTroubles(troubles, 'cardSystem', cardSystemOperations, standInCardSystem(world.bank, opensPins)),
     gateway: withTroubles(troubles, 'gateway', gatewayOperations, gateway),
     sms: withTroubles(troubles, 'sms', smsOperations, {send: async sms => receive({channel: 'sms', ...sms})}),
   };

@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import type {DestinationStream} from 'pino';
 
 import {httpConnector} from './connectors/http';
+import {shareLookups} from './connectors/shareLookups';
 import {smtpConnector} from './connectors/smtp';
 import {openDatabase} from './database/connection';
 import type {Deps} from './deps';
@@ -32,7 +33,7 @@ export const connect = (settings: ServerSettings, poolSize: number, logTo: Desti
       printer,
       mail,
       metrics: createMetrics(db),
-      cardSystem: httpConnector(cardSystemOperations, {url: settings.CARD_SYSTEM_URL, token: settings.CARD_SYSTEM_TOKEN, timeoutMs}),
+      cardSystem: shareLookups(httpConnector(cardSystemOperations, {url: settings.CARD_SYSTEM_URL, token: settings.CARD_SYSTEM_TOKEN, timeoutMs})),
       gateway: httpConnector(gatewayOperations, {url: settings.GATEWAY_URL, token: settings.GATEWAY_TOKEN, timeoutMs}),
       sms: httpConnector(smsOperations, {url: settings.SMS_URL, token: settings.SMS_TOKEN, timeoutMs}),
     },

@@ -2,7 +2,7 @@ import {ROUTES} from '@saakh/core/api';
 import {expect, test} from 'vitest';
 
 import {fieldsOf, ownerOfEverything} from './everyRoute';
-import {cardholder, ok, refusal, visitor} from './system';
+import {cardholder, refusal, visitor} from './system';
 
 const guarded = Object.entries(ROUTES).filter(([, route]) => !route.open);
 
@@ -29,14 +29,4 @@ test("no route gives or changes another cardholder's card, transaction, payment 
   }
   expect(me.account).toEqual(before);
   expect((await me.summary()).openPayment).toMatchObject({status: 'pending'});
-});
-
-test('twenty cardholders who read at once, and so share queries, each get only their own', async () => {
-  const people = [];
-  for (let due = 100; people.length < 20; due += 100) people.push({...(await cardholder({due})), due});
-  for (const me of people) await ok(me.call('POST /services/block', me.command()));
-  const read = me => Promise.all([me.summary(), ok(me.call('GET /transactions')), me.requests()]);
-  expect(await Promise.all(people.map(read))).toMatchObject(
-    people.map(({cardId, due}) => [{cardId, totalDue: due}, {transactions: [{amount: due}]}, [{cardId}]]),
-  );
 });

@@ -1,17 +1,20 @@
-import {rupees} from '@saakh/core';
+import {rupees, sum} from '@saakh/core';
 import {closeCycle} from '@saakh/dev/bank/closeCycle';
 import {seededChance} from '@saakh/dev/samples/chance';
 import {daysAgo, during, liveCycle, openingDate} from '@saakh/dev/samples/history';
+import fc from 'fast-check';
 import {expect, test} from 'vitest';
 
 import {atOnce, cardholder, holdNext, ok, refusal, runJobs, standIns} from './system';
 
 const merchants = async (me, query, route = 'GET /transactions') => (await ok(me.call(route, query))).transactions.map(({merchant}) => merchant);
 
-const everyPage = async (me, cursor?) => {
-  const {transactions, nextCursor} = await ok(me.call('GET /transactions', {cursor, limit: 100}));
-  return nextCursor ? [...transactions, ...(await everyPage(me, nextCursor))] : transactions;
+const everyPage = async (me, query?) => {
+  const {transactions, nextCursor: cursor} = await ok(me.call('GET /transactions', {...query, limit: 100}));
+  return cursor ? [...transactions, ...(await everyPage(me, {...query, cursor}))] : transactions;
 };
+
+const idsOf = transactions => transactions.map(({txnId}) => txnId);
 
 test('the last five of eight are the newest, newest first, whatever order the bank posted them in', async () => {
   const me = await cardholder({due: 0});
@@ -38,7 +41,7 @@ test('a long history is never shown as complete, finishes as a job, and pages wi
   delete standIns.troubles.cardSystem;
   await runJobs();
   expect(await ok(me.call('GET /transactions'))).toMatchObject({complete: true});
-  expect((await everyPage(me)).map(({txnId}) => txnId)).toEqual(me.account.postings.map(({txnId}) => txnId).reverse());
+  expect(idsOf(await everyPage(me))).toEqual(idsOf(me.account.postings).reverse());
 });
 
 test('a slow sync cannot put old rows over new ones', async () => {
@@ -93,6 +96,62 @@ test('spending counts a converted purchase once, takes refunds off, and leaves o
     {merchant: 'Lotus Electronics', amount: rupees(12_000), purchases: 1},
     {merchant: 'Neem Pharmacy', amount: rupees(500), purchases: 1},
   ]);
+});
+
+test('a search pages through all that it matches, whether that is a few merchants or very many', async () => {
+  const me = await cardholder({due: 0});
+  for (let count = 0; count < 450; count++) me.buy(count % 7 ? 10 : 12, {merchant: count % 3 ? `Shop ${count}` : 'Tiffin Room'});
+  for (const [search, matches] of [
+    ['tiffin', ({merchant}) => merchant === 'Tiffin Room'],
+    ['shop', ({merchant}) => merchant !== 'Tiffin Room'],
+    ['12', ({merchant, amount}) => merchant.includes('12') || amount === 1200],
+  ]) {
+    expect(idsOf(await everyPage(me, {search})), search).toEqual(idsOf(me.account.postings.filter(matches)).reverse());
+  }
+});
+
+test('a merchant whose name unfolds to thousands of letters is still listed and found', async () => {
+  const me = await cardholder({due: 0});
+  const squared = Array.from({length: 200}, (_, place) => String.fromCharCode(place % 9 ? 0x3300 + ((place * 37) % 88) : 0xfdfa)).join('');
+  me.buy(10, {merchant: squared});
+  expect(await merchants(me, {search: squared.slice(0, 3)})).toEqual([squared]);
+});
+
+test('after any run of purchases, refunds, fees and closed cycles, the charts and searches agree with the list', async () => {
+  const entry = fc.record({
+    merchant: fc.constantFrom(...'ABCDEFG'),
+    amount: fc.integer({min: 1, max: 90_000}),
+    direction: fc.constantFrom('debit', 'debit', 'credit'),
+    category: fc.constantFrom('retail', 'retail', 'jewellery', 'fee'),
+  });
+  const anyRun = fc.array(fc.record({entries: fc.array(entry), closes: fc.nat(6)}), {minLength: 3, maxLength: 7});
+  const spent = rows => sum(rows.map(({direction, amount}) => (direction === 'debit' ? amount : -amount)));
+  const topOf = rows =>
+    [...'ABCDEFG']
+      .map(merchant => ({merchant, own: rows.filter(row => row.merchant === merchant)}))
+      .map(({merchant, own}) => ({merchant, amount: spent(own), purchases: own.filter(row => row.direction === 'debit').length}))
+      .filter(({amount}) => amount > 0)
+      .sort((a, b) => b.amount - a.amount)
+      .slice(0, 5);
+
+  const agree = async run => {
+    const me = await cardholder({due: undefined});
+    for (const {entries, closes} of run) {
+      for (const each of entries) me.buy(0, each);
+      await Promise.all([merchants(me), merchants(me)]);
+      for (let closed = 0; closed < closes; closed++) closeCycle(me.account);
+      const [listed, all] = await Promise.all([everyPage(me), ok(me.call('GET /spending'))]);
+      const spending = listed.filter(({category}) => category !== 'fee');
+      const within = cycle => spending.filter(({statementDate}) => (statementDate ?? 'unbilled').startsWith(cycle));
+      expect(all.merchants).toEqual(topOf(spending));
+      expect(all.cycles.flatMap(({cycle}) => within(cycle))).toHaveLength(spending.length);
+      for (const {cycle, amount} of all.cycles) expect(amount).toBe(spent(within(cycle)));
+      const [{cycle}] = all.cycles;
+      expect((await ok(me.call('GET /spending', {cycle}))).merchants).toEqual(topOf(within(cycle)));
+      expect(await everyPage(me, {search: 'b'})).toEqual(listed.filter(({merchant}) => /b/i.test(merchant)));
+    }
+  };
+  await fc.assert(fc.asyncProperty(anyRun, agree), {numRuns: 15});
 });
 
 test('the export is UTF-8 with a byte order mark, has numbers for amounts, and keeps every merchant as text', async () => {

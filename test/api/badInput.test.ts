@@ -81,6 +81,7 @@ const spoil = (value, spoiler) =>
 test.each([
   ['NUL bytes', value => (typeof value === 'string' ? `${value}\0` : value)],
   ['huge numbers', value => (typeof value === 'number' ? 1e30 : value)],
+  ['the year 0000', value => (typeof value === 'string' ? value.replace(/^20\d\d-/, '0000-') : value)],
   ['nulls', () => null],
   ['text for everything', String],
 ])('replies from the bank and the gateway with %s never make a 500 or reach the database', async (_, spoiler) => {

@@ -6,11 +6,12 @@ import {startStandIns} from '@saakh/dev/outside/standIns';
 import {addCustomer} from '@saakh/dev/samples/cardholders';
 import {OUTSIDE_TOKEN} from '@saakh/dev/settings';
 import {httpConnector} from '@saakh/server/connectors/http';
+import {shareLookups} from '@saakh/server/connectors/shareLookups';
 import {cardSystemOperations} from '@saakh/server/ports/cardSystem';
 import {gatewayOperations} from '@saakh/server/ports/gateway';
 import {portOf} from '@saakh/server/ports/port';
 import {smsOperations} from '@saakh/server/ports/sms';
-import {afterAll, describe, expect, test} from 'vitest';
+import {afterAll, describe, expect, test, vi} from 'vitest';
 
 const standIns = await startStandIns();
 afterAll(standIns.close);
@@ -69,7 +70,7 @@ describe.each([
     const block = command({type: 'block', liftedBy: 'holder'});
     const reply = await bank.sendCommand(block);
     expect(await bank.sendCommand(block)).toEqual(reply);
-    expect(await bank.findCommands({...ids, commandIds: [block.commandId, randomUUID()]})).toEqual({records: [reply.record]});
+    expect(await bank.findCommands({commands: [block, {...ids, commandId: randomUUID()}]})).toEqual({records: [reply.record]});
 
     const unblock = {type: 'unblock', statusVersion: reply.account.cards[0].statusVersion};
     const refused = [
@@ -138,4 +139,22 @@ describe.each([
 
 test('a connector with the wrong token is turned away', async () => {
   await expect(overHttp('gateway', 'wrong').listBanks({})).rejects.toMatchObject({code: 'HTTP_401'});
+});
+
+test('lookups made together are one call, each gets its own records, and a garbled record fails them instead of going missing', async () => {
+  const connector = overHttp('cardSystem');
+  const bank = shareLookups(connector);
+  const commands = Array.from({length: 3}, () => {
+    const {account, card} = addCustomer(standIns.bank, {});
+    return {accountId: account.accountId, cardId: card.cardId, commandId: randomUUID()};
+  });
+  const block = {reference: 'SR-1', deadline: inSeconds(15), charge: NO_CHARGE, instruction: {type: 'block', liftedBy: 'holder'}};
+  const sent = await Promise.all(commands.slice(1).map(ids => bank.sendCommand({...ids, ...block})));
+  const lookUp = () => Promise.allSettled(commands.map(command => bank.findCommands({commands: [command]})));
+
+  const calls = vi.spyOn(connector, 'findCommands');
+  expect((await lookUp()).map(({value}) => value.records)).toEqual([[], ...sent.map(({record}) => [record])]);
+  expect(calls).toHaveBeenCalledOnce();
+  calls.mockResolvedValue({records: [{...sent[0].record, commandId: null}]});
+  expect((await lookUp()).map(({status}) => status)).toEqual(Array(3).fill('rejected'));
 });

@@ -1,11 +1,12 @@
 import {createScratchDatabase, dropIfOurs, MIGRATIONS} from '@saakh/dev/database';
 import {openDatabase} from '@saakh/server/database/connection';
 import {migrateDatabase} from '@saakh/server/database/migrate';
+import {freeAbandoned} from '@saakh/server/jobs/freeAbandoned';
 import {cleanUp} from '@saakh/server/operations/cleanUp';
 import {runMigrations} from 'graphile-worker';
 import {expect, onTestFinished, test, vi} from 'vitest';
 
-import {cardholder, deps, holdNext, instanceWith, logged, ok, passTime, sql, standIns, visitor} from './system';
+import {cardholder, deps, holdNext, instanceWith, logged, ok, passTime, runJobs, sql, standIns, visitor} from './system';
 
 test('instances that start together apply each migration once', async () => {
   const url = await createScratchDatabase();
@@ -61,6 +62,20 @@ test('a full instance sheds ordinary requests, lets Block and Lost/Stolen throug
   slow.release();
   await occupying;
   await ok(call('GET /card'));
+});
+
+test('a notice held by an instance that died goes within minutes, and one that is being sent is left alone', async () => {
+  const me = await cardholder();
+  await ok(me.call('POST /services/block', me.command()));
+  for (const [heldFor, letters] of [
+    ['1 minute', 0],
+    ['3 minutes', 1],
+  ]) {
+    await sql("update graphile_worker._private_jobs set locked_at = now() - $1::interval, locked_by = 'other', attempts = 1", heldFor);
+    await freeAbandoned(deps);
+    await runJobs();
+    expect(me.letters()).toHaveLength(letters);
+  }
 });
 
 test('clean-up removes what has expired and nothing that is live', async () => {

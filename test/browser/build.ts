@@ -61,6 +61,13 @@ test('metrics are on their own port and not on the public one', async ({request,
   expect(await (await request.get('/metrics')).text()).not.toContain('saakh_backlog');
 });
 
+test("a job's failure is counted with the instance's own", async ({request, system, standIns, baseURL, me}) => {
+  const {token} = (await apiClient(() => baseURL)('POST /auth/login', {userName: me.userName, password: me.password})).body;
+  standIns.troubles.mail = 'down';
+  await apiClient(() => baseURL, token)('POST /auth/devices');
+  await expect.poll(async () => (await request.get(system.server.metricsUrl)).text()).toMatch(/saakh_outside_failures_total\{system="mail"/);
+});
+
 test('a missing or weak setting stops the start and is named', async ({system}) => {
   const settings = await productionSettings({...system, settings: {BANK_HELPLINE: '', SECRET_KEYS: 'secret'}});
   const {status, stderr} = spawnSync(process.execPath, [BUILT_MAIN], {env: {...process.env, ...settings}, encoding: 'utf8'});

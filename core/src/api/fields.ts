@@ -45,13 +45,16 @@ export const outsideId = z.string().regex(/^[\w.:-]{1,64}$/);
 export const id = z.uuid();
 export const secret = z.string().regex(/^[\w-]{20,200}$/);
 
+/** ISO 8601 has a year 0000, and PostgreSQL does not. */
+const isOfOurEra = (when: string): boolean => when >= '1000' && when < '9999';
+
 export const paise = z.int().min(0).max(MAX_PAISE);
 export const signedPaise = z.int().min(-MAX_PAISE).max(MAX_PAISE);
 export const percent = z.number().min(0).max(100);
 export const count = z.int32().min(0);
-export const date = z.iso.date();
+export const date = z.iso.date().refine(isOfOurEra);
 export const month = z.string().regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/);
-export const instant = z.iso.datetime({offset: true});
+export const instant = z.iso.datetime({offset: true}).refine(isOfOurEra);
 export const lastFour = z.string().regex(/^\d{4}$/);
 export const tenure = z.literal(TENURES);
 

@@ -6,15 +6,16 @@ import {refuseIfLocked} from './lockout';
 import {openSession} from './sessions';
 import {devices, type User, users} from './tables';
 import {ACCOUNT_NOTICES} from './wording';
+import {batchedInsert} from '../database/batched';
 import {type Queryable, transaction} from '../database/connection';
-import {arg, prepared, preparedInsert} from '../database/prepared';
+import {arg, prepared} from '../database/prepared';
 import type {Handler} from '../http/handlers';
 import {spend, spendForAddress} from '../operations/budgets';
 import {recordEvent} from '../operations/events';
 import {Refusal} from '../refusal';
 import {digest, randomSecret} from '../secrets';
 
-const insertDevice = preparedInsert(devices);
+const insertDevice = batchedInsert(devices, 'id');
 const findEnrolled = prepared('find_enrolled', db =>
   db
     .select({user: users})

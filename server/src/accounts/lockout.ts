@@ -1,30 +1,33 @@
 import {LOCKOUT} from '@saakh/core';
-import {and, eq, gt, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, gt, sql} from 'drizzle-orm';
 
-import {inSeconds, secondsUntil} from '../clock';
+import {secondsUntil} from '../clock';
+import {batched, batchedWrite} from '../database/batched';
 import type {Queryable} from '../database/connection';
 import {arg, prepared} from '../database/prepared';
 import {Refusal} from '../refusal';
 import {signInTries} from './tables';
 
 const {subject, failures, lockedUntil} = signInTries;
-const lockHasEnded = sql`${lockedUntil} <= ${arg('now')}`;
+const now = sql`excluded.last_try_at`;
+const lockHasEnded = sql`${lockedUntil} <= ${now}`;
+const newLock = sql`${now} + make_interval(secs => ${LOCKOUT.seconds})`;
 
-const addTry = prepared('add_sign_in_try', db =>
+const addTry = batchedWrite('add_sign_in_tries', 'subject', getTableColumns(signInTries), (db, tries) =>
   db
     .insert(signInTries)
-    .values({subject: arg('subject'), failures: 1, lastTryAt: arg('now')})
+    .select(sql`select * from ${tries}`)
     .onConflictDoUpdate({
       target: subject,
       set: {
-        lastTryAt: arg('now'),
+        lastTryAt: now,
         failures: sql`case when ${lockHasEnded} then 1 else ${failures} + 1 end`,
-        lockedUntil: sql`case when ${lockHasEnded} then null when ${failures} + 1 = ${LOCKOUT.failures} then ${arg('until')} else ${lockedUntil} end`,
+        lockedUntil: sql`case when ${lockHasEnded} then null when ${failures} + 1 = ${LOCKOUT.failures} then ${newLock} else ${lockedUntil} end`,
       },
     })
-    .returning({failures, lockedUntil}),
+    .returning({subject, failures, lockedUntil}),
 );
-const deleteTries = prepared('delete_sign_in_tries', db => db.delete(signInTries).where(eq(subject, arg('subject'))));
+const deleteTries = batched('delete_sign_in_tries', {subject}, (db, matches) => db.delete(signInTries).where(matches).returning({subject}));
 const findLock = prepared('find_lock', db =>
   db
     .select({lockedUntil})
@@ -39,7 +42,7 @@ const lock = (until: Date): Refusal => new Refusal('locked', {retryAfterSeconds:
  * Refuses during a lock, and otherwise returns what to say if the password turns out wrong.
  */
 export const countTry = async (db: Queryable, who: string): Promise<Refusal> => {
-  const [tries] = await addTry(db, {subject: who, now: new Date(), until: inSeconds(LOCKOUT.seconds)});
+  const tries = await addTry(db, {subject: who, failures: 1, lastTryAt: new Date()});
   if (!tries?.lockedUntil) return new Refusal('wrong_credentials', {triesLeft: LOCKOUT.failures - (tries?.failures ?? 0)});
   if (tries.failures > LOCKOUT.failures) throw lock(tries.lockedUntil);
   return lock(tries.lockedUntil);

@@ -7,13 +7,13 @@ import {findUserOf, maskedContacts, newUser} from './users';
 import {ACCOUNT_NOTICES} from './wording';
 import {startChallenge} from '../codes/sendCode';
 import {withCode} from '../codes/withCode';
+import {batchedInsert} from '../database/batched';
 import {transaction} from '../database/connection';
-import {preparedInsert} from '../database/prepared';
 import type {Handler} from '../http/handlers';
 import {spend, spendForAddress} from '../operations/budgets';
 import {Refusal} from '../refusal';
 
-const insertUser = preparedInsert(users);
+const insertUser = batchedInsert(users, 'id');
 
 export const verifyCard: Handler<'POST /register/verify-card'> = async (deps, visitor, details) => {
   await spendForAddress(deps, visitor);
@@ -24,9 +24,16 @@ export const verifyCard: Handler<'POST /register/verify-card'> = async (deps, vi
   if (match.status !== 'active') throw new Refusal('card_not_active');
 
   const {cardholderId} = match;
-  const {mobileMasked, emailMasked} = maskedContacts(await deps.cardSystem.getHolder({cardholderId}));
+  const holder = await deps.cardSystem.getHolder({cardholderId});
+  const {mobileMasked, emailMasked} = maskedContacts(holder);
   if (!mobileMasked || !emailMasked) throw new Refusal('contact_missing');
-  const challenge = await startChallenge(deps, {cardholderId, payer: cardholderId, binding: {purpose: 'register'}, action: 'register your card'});
+  const challenge = await startChallenge(deps, {
+    cardholderId,
+    holder,
+    payer: cardholderId,
+    binding: {purpose: 'register'},
+    action: 'register your card',
+  });
   return {...challenge, mobileMasked, emailMasked};
 };
 

@@ -1,18 +1,19 @@
 import {SESSION} from '@saakh/core';
 import type {SessionGrant} from '@saakh/core/api';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, sql} from 'drizzle-orm';
 
 import {inSeconds} from '../clock';
-import type {Queryable} from '../database/connection';
-import {arg, prepared, wholeRow} from '../database/prepared';
-import type {Session, Visitor} from '../deps';
-import type {Handler} from '../http/handlers';
-import {EVENT_RECORDED, eventOf} from '../operations/events';
-import {Refusal} from '../refusal';
-import {digest, randomSecret} from '../secrets';
 import {sessions, type User, users} from './tables';
 import {profileOf} from './users';
-import {batched} from '../database/batched';
+import {batched, batchedWrite} from '../database/batched';
+import type {Queryable} from '../database/connection';
+import {given, givenColumns} from '../database/given';
+import {arg} from '../database/prepared';
+import type {Session, Visitor} from '../deps';
+import type {Handler} from '../http/handlers';
+import {EVENT, eventOf, eventsOf} from '../operations/events';
+import {Refusal} from '../refusal';
+import {digest, randomSecret} from '../secrets';
 
 const sessionColumns = {
   tokenHash: sessions.tokenHash,
@@ -36,12 +37,17 @@ const extendSession = batched('extend_sessions', byToken, (db, matches) =>
     .where(and(ofItsUser, matches, isLive))
     .returning(sessionColumns),
 );
-const insertSession = prepared('insert_session', db => db.insert(sessions).values(wholeRow(sessions)).returning({EVENT_RECORDED}));
-const deleteSession = prepared('delete_session', db =>
+const insertSession = batchedWrite('insert_sessions', 'tokenHash', {...getTableColumns(sessions), ...EVENT}, (db, opened) =>
+  db
+    .insert(sessions)
+    .select(sql`select ${givenColumns(sessions)} from ${opened}`)
+    .returning({...byToken, recorded: eventsOf(opened)}),
+);
+const deleteSession = batchedWrite('delete_sessions', 'tokenHash', {...byToken, ...EVENT}, (db, closed) =>
   db
     .delete(sessions)
-    .where(eq(sessions.tokenHash, arg('tokenHash')))
-    .returning({EVENT_RECORDED}),
+    .where(sql`${sessions.tokenHash} = any(array(select ${given('tokenHash')} from ${closed}))`)
+    .returning({...byToken, recorded: eventsOf(closed)}),
 );
 
 export const openSession = async (db: Queryable, user: User, ...event: Parameters<typeof eventOf>): Promise<SessionGrant> => {

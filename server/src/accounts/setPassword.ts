@@ -2,7 +2,8 @@ import {and, eq} from 'drizzle-orm';
 
 import {spend} from '../operations/budgets';
 import {Refusal} from '../refusal';
-import {hashPassword, inHashingSlot, matchesPassword} from './passwords';
+import {inHashingSlot} from './hashingSlots';
+import {hashPassword, matchesPassword} from './passwords';
 import {devices, sessions, type User, users} from './tables';
 import {holderOfTicket, spendTicket} from './tickets';
 import {userOf} from './users';

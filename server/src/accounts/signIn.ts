@@ -1,8 +1,9 @@
 import {spendForAddress} from '../operations/budgets';
 import {keyedDigest} from '../secrets';
 import {takeOverDevice} from './devices';
+import {inHashingSlot} from './hashingSlots';
 import {clearTries, countTry} from './lockout';
-import {inHashingSlot, matchesPassword} from './passwords';
+import {matchesPassword} from './passwords';
 import {openSession} from './sessions';
 import {findUserNamed} from './users';
 import type {Handler} from '../http/handlers';

@@ -1,8 +1,8 @@
 import {and, eq, gt, type SQL} from 'drizzle-orm';
 
 import {inSeconds, MINUTE} from '../clock';
+import {batchedInsert} from '../database/batched';
 import type {Queryable} from '../database/connection';
-import {preparedInsert} from '../database/prepared';
 import type {Owner} from '../deps';
 import {Refusal} from '../refusal';
 import {digest, randomSecret} from '../secrets';
@@ -10,7 +10,7 @@ import {tickets} from './tables';
 
 type Purpose = (typeof tickets.$inferSelect)['purpose'];
 
-const insertTicket = preparedInsert(tickets);
+const insertTicket = batchedInsert(tickets, 'ticketHash');
 
 export const issueTicket = async (db: Queryable, purpose: Purpose, {cardholderId}: Owner): Promise<{ticket: string}> => {
   const ticket = randomSecret();

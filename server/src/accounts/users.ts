@@ -2,27 +2,16 @@ import {randomUUID} from 'node:crypto';
 
 import {maskEmail, maskMobile} from '@saakh/core';
 import type {Profile} from '@saakh/core/api';
-import {eq} from 'drizzle-orm';
 
+import {batched} from '../database/batched';
 import type {Queryable} from '../database/connection';
-import {arg, prepared} from '../database/prepared';
 import type {Owner} from '../deps';
 import type {Holder} from '../ports/cardSystem';
 import {Refusal} from '../refusal';
 import {type User, users} from './tables';
 
-const byName = prepared('user_by_name', db =>
-  db
-    .select()
-    .from(users)
-    .where(eq(users.userName, arg('userName'))),
-);
-const byHolder = prepared('user_by_holder', db =>
-  db
-    .select()
-    .from(users)
-    .where(eq(users.cardholderId, arg('cardholderId'))),
-);
+const byName = batched('users_by_name', {userName: users.userName}, (db, matches) => db.select().from(users).where(matches));
+const byHolder = batched('users_by_holder', {cardholderId: users.cardholderId}, (db, matches) => db.select().from(users).where(matches));
 
 export const findUserNamed = async (db: Queryable, userName: string): Promise<User | undefined> => (await byName(db, {userName}))[0];
 

@@ -14,6 +14,8 @@ export const cardAccounts = pgTable(
     asOf: instant().notNull(),
     syncCursor: text(),
     syncComplete: boolean().notNull().default(false),
+    /** The oldest cycle that the totals of all cycles include. */
+    totalsFrom: text(),
   },
   table => [index('card_accounts_by_holder').on(table.cardholderId)],
 );

@@ -5,14 +5,16 @@ import {CODE, maskMobile} from '@saakh/core';
 import type {Challenge} from '@saakh/core/api';
 
 import {inSeconds} from '../clock';
-import {preparedInsert} from '../database/prepared';
+import {batchedInsert} from '../database/batched';
 import type {Deps} from '../deps';
 import {refund, spend} from '../operations/budgets';
+import type {Holder} from '../ports/cardSystem';
 import {Refusal} from '../refusal';
 import {keyedDigest, randomSecret} from '../secrets';
 import {type ChallengeRow, challenges} from './tables';
 
-type Purpose = Pick<ChallengeRow, 'cardholderId' | 'payer' | 'binding' | 'action'>;
+/** `holder` is for a caller that has just read the contacts from the card system itself. */
+type Purpose = Pick<ChallengeRow, 'cardholderId' | 'payer' | 'binding' | 'action'> & {holder?: Holder};
 type SentCode = {fresh: Pick<ChallengeRow, 'codeHash' | 'wrongTries' | 'sentAt' | 'expiresAt'>; mobileMasked?: string};
 
 export const hashCode = (key: string, challengeId: string, code: string): string => keyedDigest(key, `${challengeId.toLowerCase()}:${code}`);
@@ -24,8 +26,7 @@ export const describeChallenge = (challengeId: string, resends: number): Challen
   resendsLeft: CODE.resends - resends,
 });
 
-const textCode = async ({cardSystem, sms, settings}: Deps, cardholderId: string, action: string, code: string): Promise<string> => {
-  const {mobile} = await cardSystem.getHolder({cardholderId});
+const textCode = async ({sms, settings}: Deps, {mobile}: Holder, action: string, code: string): Promise<string> => {
   if (!mobile) throw new Refusal('contact_missing');
   await sms.send({
     to: mobile,
@@ -35,7 +36,7 @@ const textCode = async ({cardSystem, sms, settings}: Deps, cardholderId: string,
 };
 
 /** Sends a new code and returns what to store of it. It is stored only afterwards, so a code that was not sent can never be guessed at. */
-export const sendCode = async (deps: Deps, challengeId: string, {cardholderId, payer, binding, action}: Purpose): Promise<SentCode> => {
+export const sendCode = async (deps: Deps, challengeId: string, {cardholderId, payer, binding, action, holder}: Purpose): Promise<SentCode> => {
   const budget = ['cardId' in binding ? 'signed_in_codes' : 'signed_out_codes', `${binding.purpose}:${payer}`] as const;
   await spend(deps, ...budget);
   const code = cardholderId ? String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0') : randomSecret();
@@ -47,26 +48,27 @@ export const sendCode = async (deps: Deps, challengeId: string, {cardholderId, p
   };
   if (!cardholderId) return {fresh};
 
+  const text = async (): Promise<string> => textCode(deps, holder ?? (await deps.cardSystem.getHolder({cardholderId})), action, code);
   if (binding.purpose === 'recover') {
     // Waiting for the SMS, or reporting its failure, would tell a customer from a stranger. The failure is logged where it happens.
     setImmediate()
-      .then(() => textCode(deps, cardholderId, action, code))
+      .then(text)
       .catch(() => undefined);
     return {fresh};
   }
   try {
-    return {fresh, mobileMasked: await textCode(deps, cardholderId, action, code)};
+    return {fresh, mobileMasked: await text()};
   } catch (error) {
     await refund(deps, ...budget);
     throw error;
   }
 };
 
-const insertChallenge = preparedInsert(challenges);
+const insertChallenge = batchedInsert(challenges, 'id');
 
 export const startChallenge = async (deps: Deps, purpose: Purpose): Promise<Challenge & {mobileMasked?: string}> => {
   const id = randomUUID();
   const {fresh, mobileMasked} = await sendCode(deps, id, purpose);
-  await insertChallenge(deps.db, {id, ...purpose, ...fresh, resends: 0, usedAt: null});
+  await insertChallenge(deps.db, {id, resends: 0, usedAt: null, ...purpose, ...fresh});
   return {...describeChallenge(id, 0), mobileMasked};
 };

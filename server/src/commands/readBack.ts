@@ -19,12 +19,12 @@ const neverArrived = (): Outcome => ({
   timeline: [{status: 'rejected', at: new Date().toISOString(), note: null}],
 });
 
-/** Commands of one account, with the open ones brought up to date from the card system. */
+/** The commands, with the open ones brought up to date from the card system. */
 export const readBack = async (deps: Deps, stored: CommandRow[]): Promise<CommandRow[]> => {
   const open = stored.filter(command => isRequestOpen(command.status)).slice(0, PAGE_LIMIT);
-  if (!open[0]) return stored;
+  if (open.length === 0) return stored;
   const askedAt = new Date();
-  const {records} = await deps.cardSystem.findCommands({accountId: open[0].accountId, commandIds: open.map(command => command.id)});
+  const {records} = await deps.cardSystem.findCommands({commands: open.map(({accountId, id}) => ({accountId, commandId: id}))});
 
   return Promise.all(
     stored.map(command => {

@@ -1,14 +1,13 @@
 import {isRequestOpen} from '@saakh/core';
-import {and, eq, sql} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 
 import {HOUR, inSeconds} from '../clock';
-import {batchedWrite} from '../database/batched';
-import {asGiven, given} from '../database/given';
+import {given} from '../database/given';
 import {arg, prepared} from '../database/prepared';
 import type {Deps} from '../deps';
 import {type CommandRow, commands, isConfirming} from './tables';
 import {commandNotice} from './wording';
-import {EVENT, eventOf, recorded} from '../operations/events';
+import {auditedUpdate, eventOf} from '../operations/events';
 import type {CommandRecord} from '../ports/cardCommands';
 
 /** The card system's record, or, with no version, our own finding that the command never arrived. */
@@ -23,17 +22,12 @@ const reread = prepared('command_by_id', db =>
     .from(commands)
     .where(eq(id, arg('id'))),
 );
-const replaceIfUnchanged = batchedWrite(
+const replaceIfUnchanged = auditedUpdate(
   'record_outcomes',
-  'id',
-  {id, ...PROGRESS, statusWas: status, versionWas: bankVersion, ...EVENT},
-  (db, outcomes) =>
-    db
-      .update(commands)
-      .set(asGiven(PROGRESS))
-      .from(outcomes)
-      .where(and(eq(id, given('id')), eq(status, given('statusWas')), sql`${bankVersion} is not distinct from ${given('versionWas')}`))
-      .returning({id, recorded: recorded(given('event'))}),
+  commands,
+  PROGRESS,
+  sql`${status} = ${given('statusWas')} and ${bankVersion} is not distinct from ${given('versionWas')}`,
+  {statusWas: status, versionWas: bankVersion},
 );
 
 const withOutcome = (command: CommandRow, outcome: Outcome): CommandRow => ({

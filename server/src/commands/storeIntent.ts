@@ -7,7 +7,7 @@ import {batchedWrite} from '../database/batched';
 import {given, givenColumns} from '../database/given';
 import {arg, prepared} from '../database/prepared';
 import type {Deps, Session} from '../deps';
-import {EVENT, eventOf, recorded} from '../operations/events';
+import {EVENT, eventOf, eventsOf} from '../operations/events';
 import {Refusal} from '../refusal';
 import {readBack} from './readBack';
 import {type CommandRow, commands, isStillOpen} from './tables';
@@ -17,7 +17,9 @@ export type CodeCheck = {confirmation: Confirmation; intent: CodeIntent};
 /** What it means when a unique index turns a command away. */
 const CLASHES: Partial<Record<CommandRow['type'], ErrorCode>> = {emi: 'already_converted', dispute: 'dispute_open', replacement: 'replacement_open'};
 
-const spendAndInsert = batchedWrite('store_intents', 'cardholderId', {...getTableColumns(commands), ...ATTEMPT, ...EVENT}, (db, intents) => {
+const spendAndInsert = batchedWrite('store_intents', 'cardholderId', {...getTableColumns(commands), ...ATTEMPT, ...EVENT}, (db, callers) => {
+  const parsedOnce = db.$with('given', {}).as(sql`select * from ${callers}`);
+  const intents = sql`given`;
   const tried = db.$with('tried').as(tryCodes(db, intents));
   const isConfirmed = sql`${given('challengeId')} is null or ${given('challengeId')} in (select id from tried where used_at is not null and cardholder_id = ${given('cardholderId')})`;
   const stored = db.$with('stored').as(
@@ -28,12 +30,12 @@ const spendAndInsert = batchedWrite('store_intents', 'cardholderId', {...getTabl
       .returning({id: commands.id}),
   );
   return db
-    .with(tried, stored)
+    .with(parsedOnce, tried, stored)
     .select({
       cardholderId: given('cardholderId'),
       tried: {wrongTries: tried.wrongTries, cardholderId: tried.cardholderId, usedAt: tried.usedAt},
       storedId: stored.id,
-      recorded: sql`case when ${stored.id} is not null then ${recorded(given('event'))} end`,
+      recorded: eventsOf(sql`given join stored using (id)`),
     })
     .from(intents)
     .leftJoin(tried, and(eq(tried.id, given('challengeId')), eq(tried.cardholderId, given('cardholderId'))))

@@ -15,8 +15,8 @@ export const smtpConnector = (url: string, from: {name: string; address: string}
   });
   return {
     close: () => transport.close(),
-    send: async letter => {
-      await transport.sendMail({...letter, from});
+    send: async ({to, subject, text}) => {
+      await transport.sendMail({from, to: {name: '', address: to}, subject, text});
     },
   };
 };

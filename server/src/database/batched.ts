@@ -1,5 +1,6 @@
-import {and, type Column, type SQL, sql, type SQLWrapper} from 'drizzle-orm';
+import {and, type Column, getTableColumns, getTableName, type SQL, sql, type SQLWrapper} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
+import type {PgColumn, PgTable} from 'drizzle-orm/pg-core';
 
 import type {Queryable} from './connection';
 import {give, givenRows, type Shape} from './given';
@@ -45,7 +46,8 @@ export const batchedPerCaller = <Row>(
 };
 
 /**
- * A change that requests share, and so commit together. `build` gets their values as `givenRows`, and returns at most one row for each, with its `key`.
+ * A change that requests share, and so commit together. `build` gets their values as `givenRows`, and returns at most one row for each,
+ * with its `key`. `arg('now')` is the time in milliseconds.
  * Callers with the same key take turns, exactly as if each had a statement of its own. The rest go in key order, so that two statements cannot deadlock.
  */
 export const batchedWrite = <Key extends string, Row extends Record<Key, unknown>>(
@@ -57,7 +59,7 @@ export const batchedWrite = <Key extends string, Row extends Record<Key, unknown
   const statement = prepared(name, db => build(db, givenRows(shape)));
   const keyOf = (values: Values): string => values[key] as string;
   const write = orEachAlone(async (db, callers) => {
-    const rows = await statement(db, give(shape, callers));
+    const rows = await statement(db, {now: Date.now(), ...give(shape, callers)});
     return callers.map(values => rows.find(row => row[key] === values[key]));
   });
 
@@ -71,4 +73,20 @@ export const batchedWrite = <Key extends string, Row extends Record<Key, unknown
     }
     return callers.map(values => results.get(values));
   });
+};
+
+/** Inserts a whole row, and says false if a unique index already has one like it. */
+export const batchedInsert = <Table extends PgTable>(
+  table: Table,
+  key: keyof Table['$inferSelect'] & string,
+): ((db: Queryable, row: Table['$inferSelect']) => Promise<boolean>) => {
+  const columns: Record<string, PgColumn> = getTableColumns(table);
+  const insert = batchedWrite(`insert_${getTableName(table)}`, key as string, columns, (db, rows) =>
+    db
+      .insert(table)
+      .select(sql`select * from ${rows}`)
+      .onConflictDoNothing()
+      .returning({[key]: columns[key] as PgColumn}),
+  );
+  return async (db, row) => (await insert(db, row as Record<string, string>)) !== undefined;
 };

@@ -8,9 +8,9 @@ import {arg, type Values} from './prepared';
 export type Shape = Record<string, Column | string>;
 
 /** Rows from the program, as a table named `given`. They travel as one parameter, so the statement is the same for any number. */
-export const givenRows = (shape: Shape): SQL => {
+export const givenRows = (shape: Shape, json: SQL = arg('given')): SQL => {
   const fields = Object.entries(shape).map(([name, type]) => `"${name}" ${typeof type === 'string' ? type : type.getSQLType()}`);
-  return sql`json_to_recordset(${arg('given')}) as given(${sql.raw(fields.join())})`;
+  return sql`json_to_recordset(${json}) as given(${sql.raw(fields.join())})`;
 };
 
 /** The values for a statement that reads `givenRows(shape)`. */

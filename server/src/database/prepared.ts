@@ -1,5 +1,4 @@
-import {getTableColumns, getTableName, type SQL, sql} from 'drizzle-orm';
-import type {PgInsertValue, PgTable} from 'drizzle-orm/pg-core';
+import {type SQL, sql} from 'drizzle-orm';
 
 import type {Queryable} from './connection';
 
@@ -20,13 +19,4 @@ export const perConnection = <Made>(make: (db: Queryable) => Made): ((db: Querya
 export const prepared = <Result>(name: string, build: (db: Queryable) => Preparable<Result>): Prepared<Result> => {
   const statementFor = perConnection(db => build(db).prepare(name));
   return (db, values) => statementFor(db).execute(values);
-};
-
-export const wholeRow = <Table extends PgTable>(table: Table): PgInsertValue<Table> =>
-  Object.fromEntries(Object.keys(getTableColumns(table)).map(column => [column, arg(column)])) as PgInsertValue<Table>;
-
-/** Inserts a whole row, and says false if a unique index already has one like it. */
-export const preparedInsert = <Table extends PgTable>(table: Table): ((db: Queryable, row: Table['$inferSelect']) => Promise<boolean>) => {
-  const insert = prepared(`insert_${getTableName(table)}`, db => db.insert(table).values(wholeRow(table)).onConflictDoNothing());
-  return async (db, row) => (await insert(db, row)).rowCount === 1;
 };

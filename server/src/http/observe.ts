@@ -29,5 +29,5 @@ export const observe =
     const labels = {route: matched ? `${matched.method} ${matched.path}` : 'unknown', status: c.res.status};
     const ms = performance.now() - started;
     deps.metrics.requests.observe(labels, ms / 1000);
-    deps.log.info({requestId, ...labels, ms: Math.round(ms)}, 'request');
+    deps.log.info({requestId, route: labels.route, status: labels.status, ms: Math.round(ms)}, 'request');
   };

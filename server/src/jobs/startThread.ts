@@ -10,7 +10,7 @@ export type FromJobs = {line: string} | {tally: 'outsideFailures' | 'gatewayMism
 
 /** If the thread fails, `ended` rejects: an instance must not go on taking payments that it cannot credit. */
 export const startJobThread = (file: string, metrics: Metrics, logTo: DestinationStream): {stop: () => void; ended: Promise<unknown>} => {
-  const thread = new Worker(file, {resourceLimits: {maxYoungGenerationSizeMb: 12}});
+  const thread = new Worker(file, {resourceLimits: {maxYoungGenerationSizeMb: 24}});
   thread.on('message', (message: FromJobs) => ('line' in message ? logTo.write(message.line) : metrics[message.tally].inc(message.labels)));
   return {stop: () => thread.postMessage('stop'), ended: once(thread, 'exit')};
 };

@@ -2,6 +2,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 import {Logger, run, type Runner, type RunnerOptions, type Task} from 'graphile-worker';
 
+import {freeAbandoned} from './freeAbandoned';
 import {sweepCommands} from '../commands/readBack';
 import type {Deps} from '../deps';
 import {sendNotice} from '../notices/sendNotice';
@@ -17,6 +18,7 @@ import {syncHistory} from '../transactions/sync';
 const CRONTAB = `
 * * * * * sweepPayments ?max=1&jobKey=sweepPayments
 * * * * * sweepCommands ?max=1&jobKey=sweepCommands
+* * * * * freeAbandoned ?max=1&jobKey=freeAbandoned
 */30 * * * * sendReminders ?max=1&jobKey=sendReminders
 */10 * * * * cleanUp ?max=1&jobKey=cleanUp
 `;
@@ -46,6 +48,7 @@ export const workerOptions = (deps: Deps): RunnerOptions => {
       sendNotice: task(payload => sendNotice(guardPorts(deps), payload)),
       sweepPayments: task(() => sweepPayments(deps)),
       sweepCommands: task(() => sweepCommands(deps)),
+      freeAbandoned: task(() => freeAbandoned(deps)),
       sendReminders: task(() => sendReminders(deps)),
       cleanUp: task(() => cleanUp(deps)),
     },
@@ -53,7 +56,7 @@ export const workerOptions = (deps: Deps): RunnerOptions => {
 };
 
 /** A connection cut during a job's bookkeeping stops the runner if that is batched, and otherwise the whole process. */
-const BATCHING = {worker: {localQueue: {size: JOBS_AT_ONCE}, completeJobBatchDelay: 50, failJobBatchDelay: 50}};
+const BATCHING = {worker: {localQueue: {size: JOBS_AT_ONCE, ttl: 30_000}, completeJobBatchDelay: 50, failJobBatchDelay: 50}};
 
 /** Runs jobs until told to stop, starting a new runner whenever one gives up. */
 export const startWorker = (deps: Deps): {stop: () => Promise<void>} => {

@@ -4,7 +4,7 @@ import {and, eq, gte, inArray} from 'drizzle-orm';
 import {sendNotice} from './sendNotice';
 import {reminders} from './tables';
 import {users} from '../accounts/tables';
-import {preparedInsert} from '../database/prepared';
+import {batchedInsert} from '../database/batched';
 import type {Deps} from '../deps';
 import {reminderNotice} from './wording';
 import {forEach} from '../jobs/forEach';
@@ -16,7 +16,7 @@ const DAYS_AHEAD = 3;
 
 const isDaytime = (): boolean => indiaTime(Date.now()) >= '09:00' && indiaTime(Date.now()) < '19:00';
 
-const claimReminder = preparedInsert(reminders);
+const claimReminder = batchedInsert(reminders, 'accountId');
 
 type Recipient = DueAccount & {language: Language};
 

@@ -1,8 +1,9 @@
-import {getTableName} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import ip from 'ipaddr.js';
-import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 
-import {DAY, HOUR, MINUTE} from '../clock';
+import {DAY, HOUR, inSeconds, MINUTE, secondsUntil} from '../clock';
+import {batchedWrite} from '../database/batched';
+import {arg} from '../database/prepared';
 import type {Deps, Visitor} from '../deps';
 import {Refusal} from '../refusal';
 import {keyedDigest} from '../secrets';
@@ -21,31 +22,42 @@ const BUDGETS = {
   files: {points: 30, duration: 10 * MINUTE},
 };
 
-export type Budget = keyof typeof BUDGETS;
+type Budget = keyof typeof BUDGETS;
 
-const limiter = ({db, settings}: Deps, budget: Budget): RateLimiterPostgres =>
-  new RateLimiterPostgres({
-    storeClient: db.$client,
-    storeType: 'pool',
-    tableName: getTableName(budgets),
-    tableCreated: true,
-    clearExpiredByTimeout: false,
-    keyPrefix: budget,
-    points: BUDGETS[budget].points ?? settings.ADDRESS_BUDGET,
-    duration: BUDGETS[budget].duration,
+const {key, points, expire} = budgets;
+const hasEnded = sql`${expire} <= ${arg('now')}`;
+
+const addPoints = batchedWrite('add_points', 'key', {key, points, expire}, (db, tries) =>
+  db
+    .insert(budgets)
+    .select(sql`select * from ${tries}`)
+    .onConflictDoUpdate({
+      target: key,
+      set: {
+        points: sql`excluded.points + case when ${hasEnded} then 0 else ${points} end`,
+        expire: sql`case when ${hasEnded} then excluded.expire else ${expire} end`,
+      },
+    })
+    .returning(),
+);
+
+/** Subjects include card numbers, so only their keyed hashes are stored. */
+const count = ({db, settings}: Deps, budget: Budget, subject: string, tries: 1 | -1): ReturnType<typeof addPoints> =>
+  addPoints(db, {
+    key: `${budget}:${keyedDigest(settings.SECRET_KEYS[0], subject)}`,
+    points: tries,
+    expire: inSeconds(BUDGETS[budget].duration).getTime(),
   });
 
-/** Takes one try from what `subject` has left, or refuses. Subjects include card numbers, so only their keyed hashes are stored. */
+/** Takes one try from what `subject` has left, or refuses. */
 export const spend = async (deps: Deps, budget: Budget, subject: string): Promise<void> => {
-  try {
-    await limiter(deps, budget).consume(keyedDigest(deps.settings.SECRET_KEYS[0], subject));
-  } catch (error) {
-    throw error instanceof RateLimiterRes ? new Refusal('too_many_tries', {retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000)}) : error;
-  }
+  const spent = await count(deps, budget, subject, 1);
+  if (!spent || spent.points > (BUDGETS[budget].points ?? deps.settings.ADDRESS_BUDGET))
+    throw new Refusal('too_many_tries', {retryAfterSeconds: secondsUntil(new Date(spent?.expire ?? 0))});
 };
 
 export const refund = async (deps: Deps, budget: Budget, subject: string): Promise<void> => {
-  await limiter(deps, budget).reward(keyedDigest(deps.settings.SECRET_KEYS[0], subject));
+  await count(deps, budget, subject, -1);
 };
 
 /** One IPv6 subscriber holds a whole /64. */

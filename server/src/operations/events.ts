@@ -1,7 +1,10 @@
-import {type SQL, sql} from 'drizzle-orm';
+import {and, eq, type SQL, sql} from 'drizzle-orm';
+import type {PgColumn, PgTable} from 'drizzle-orm/pg-core';
 
+import {batchedWrite} from '../database/batched';
 import type {Queryable} from '../database/connection';
-import {arg, prepared} from '../database/prepared';
+import {asGiven, given, type Shape} from '../database/given';
+import {arg, prepared, type Values} from '../database/prepared';
 import {type Job, job} from '../jobs/enqueue';
 
 export type Notice = {subject: string; text: string; bySmsToo?: boolean};
@@ -21,15 +24,38 @@ export const eventOf = (name: string, {cardholderId, cardId, reference, address}
   return {event: {name, at: new Date(), cardholderId, cardId, reference, address, jobs: [...jobs, ...notices]}};
 };
 
-/** Records an event. Put in a `returning`, it happens exactly if a row changed, with no transaction around it. */
-export const recorded = (event: SQL): SQL => sql`record_event(${event})`;
-
 export const EVENT = {event: 'json'};
 
-export const EVENT_RECORDED: SQL = recorded(arg('event'));
+/** Records the `event` of each of `rows`. Selected from the rows that a statement changed, it commits with them, with no transaction around it. */
+export const eventsOf = (rows: SQL): SQL => sql`(select record_events(json_agg(event)) from ${rows})`;
 
-const record = prepared('record_event', db => db.select({done: sql`true`}).from(EVENT_RECORDED));
+/** Sets `columns` on the row with the caller's `id` and records the caller's `event`, or does neither and says false if `onlyIf` fails. `reads` is what else that is given. */
+export const auditedUpdate = (
+  name: string,
+  table: PgTable & {id: PgColumn},
+  columns: Shape,
+  onlyIf: SQL,
+  reads: Shape = {},
+): ((db: Queryable, change: {id: string} & Event & Values) => Promise<boolean>) => {
+  const update = batchedWrite(name, 'id', {id: table.id, ...columns, ...reads, ...EVENT}, (db, changes) => {
+    const changed = db.$with('changed').as(
+      db
+        .update(table)
+        .set(asGiven(columns))
+        .from(changes)
+        .where(and(eq(table.id, given('id')), onlyIf))
+        .returning({id: table.id, event: given('event').as('event')}),
+    );
+    return db
+      .with(changed)
+      .select({id: changed.id, recorded: eventsOf(sql`changed`)})
+      .from(changed);
+  });
+  return async (db, change) => (await update(db, change)) !== undefined;
+};
+
+const record = prepared('record_event', db => db.select({done: sql`true`}).from(sql`record_events(${arg('events')})`));
 
 export const recordEvent = async (db: Queryable, ...event: Parameters<typeof eventOf>): Promise<void> => {
-  await record(db, eventOf(...event));
+  await record(db, {events: JSON.stringify([eventOf(...event).event])});
 };

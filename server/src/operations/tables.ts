@@ -17,7 +17,7 @@ export const auditEvents = pgTable(
   table => [index('audit_by_holder').on(table.cardholderId, table.at)],
 );
 
-/** In the shape, and the column order, that rate-limiter-flexible writes. */
+/** The tries made in a period that ends at `expire`, in milliseconds since 1970. */
 export const budgets = pgTable('budgets', {
   key: varchar({length: 255}).primaryKey(),
   points: integer().notNull().default(0),

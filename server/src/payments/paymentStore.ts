@@ -1,29 +1,19 @@
 import {isPaymentOpen, type Paise, sum} from '@saakh/core';
 import type {Payment} from '@saakh/core/api';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, sql} from 'drizzle-orm';
 
 import {secondsSince} from '../clock';
 import type {Queryable} from '../database/connection';
-import {arg, prepared} from '../database/prepared';
+import {arg} from '../database/prepared';
 import type {Owner} from '../deps';
 import {Refusal} from '../refusal';
 import {countedFrom, isNotFailed, type PaymentRow, payments} from './tables';
 import {batched} from '../database/batched';
 
-const isOwners = eq(payments.cardholderId, arg('cardholderId'));
-
-const byId = prepared('payment_by_id', db =>
-  db
-    .select()
-    .from(payments)
-    .where(and(eq(payments.id, arg('paymentId')), isOwners)),
+const byId = batched('payments_by_id', {id: payments.id, cardholderId: payments.cardholderId}, (db, matches) =>
+  db.select().from(payments).where(matches),
 );
-const byReference = prepared('payment_by_reference', db =>
-  db
-    .select()
-    .from(payments)
-    .where(eq(payments.reference, arg('reference'))),
-);
+const byReference = batched('payments_by_reference', {reference: payments.reference}, (db, matches) => db.select().from(payments).where(matches));
 const underWay = batched('payments_under_way', {cardholderId: payments.cardholderId, accountId: payments.accountId}, (db, matches) =>
   db
     .select()
@@ -32,7 +22,7 @@ const underWay = batched('payments_under_way', {cardholderId: payments.cardholde
 );
 
 export const ownPayment = async (db: Queryable, {cardholderId}: Owner, paymentId: string): Promise<PaymentRow> => {
-  const [payment] = await byId(db, {cardholderId, paymentId});
+  const [payment] = await byId(db, {cardholderId, id: paymentId.toLowerCase()});
   if (!payment) throw new Refusal('not_found');
   return payment;
 };

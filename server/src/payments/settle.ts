@@ -1,50 +1,51 @@
-import {chargeTotal, formatRupees, isPaymentOpen} from '@saakh/core';
-import {and, eq, getTableColumns, ne} from 'drizzle-orm';
+import {chargeTotal, formatRupees, isPaymentOpen, PAYMENT_STATUSES} from '@saakh/core';
+import {and, eq, inArray, ne, type SQL} from 'drizzle-orm';
 
-import {arg, prepared} from '../database/prepared';
+import {batchedWrite} from '../database/batched';
+import type {Queryable} from '../database/connection';
+import {asGiven, given} from '../database/given';
 import type {Deps} from '../deps';
 import {creditJob} from './creditPayment';
-import {EVENT_RECORDED, eventOf} from '../operations/events';
+import {auditedUpdate, eventOf} from '../operations/events';
 import type {GatewayOrder} from '../ports/gateway';
 import {Refusal} from '../refusal';
 import {ownPayment} from './paymentStore';
-import {isOpen, type PaymentRow, payments} from './tables';
+import {type PaymentRow, payments} from './tables';
 
-const isThis = eq(payments.id, arg('id'));
-const [gatewayRef, settledAt] = [arg('gatewayRef'), arg('settledAt')];
+const SETTLEMENT = {status: payments.status, gatewayRef: payments.gatewayRef, settledAt: payments.settledAt};
+
+type Transition = (db: Queryable, after: PaymentRow) => Promise<unknown>;
+
+const transition = (name: string, onlyIf: SQL): Transition =>
+  batchedWrite(name, 'id', {id: payments.id, ...SETTLEMENT}, (db, changes) =>
+    db
+      .update(payments)
+      .set(asGiven(SETTLEMENT))
+      .from(changes)
+      .where(and(eq(payments.id, given('id')), onlyIf))
+      .returning({id: payments.id}),
+  );
 
 // Webhook, poll and sweep can all arrive together, so each transition is guarded where it is written.
-const toPending = prepared('payment_to_pending', db =>
-  db
-    .update(payments)
-    .set({status: 'pending', gatewayRef})
-    .where(and(isThis, eq(payments.status, 'initiated')))
-    .returning(),
-);
-const toFailed = prepared('payment_to_failed', db =>
-  db.update(payments).set({status: 'failed', gatewayRef, settledAt}).where(and(isThis, isOpen)).returning(),
-);
-const toSuccess = prepared('payment_to_success', db =>
-  db
-    .update(payments)
-    .set({status: 'success', gatewayRef, settledAt, nextEnquiryAt: null})
-    .where(and(isThis, ne(payments.status, 'success')))
-    .returning({...getTableColumns(payments), EVENT_RECORDED}),
+const toPending = transition('payments_to_pending', eq(payments.status, 'initiated'));
+const toFailed = transition('payments_to_failed', inArray(payments.status, PAYMENT_STATUSES.filter(isPaymentOpen)));
+const toSuccess = auditedUpdate(
+  'payments_to_success',
+  payments,
+  {...SETTLEMENT, nextEnquiryAt: payments.nextEnquiryAt},
+  ne(payments.status, 'success'),
 );
 
-const succeed = async ({db}: Deps, payment: PaymentRow, order: GatewayOrder): Promise<PaymentRow | undefined> => {
-  const {id, amount, lastFour, reference} = payment;
-  const text = `We received ${formatRupees(amount)} for your card ending ${lastFour}. The reference is ${reference}.`;
-  const {event} = eventOf('payment_received', payment, {subject: 'We received your payment', text}, creditJob(id));
-  return (await toSuccess(db, {id, event, gatewayRef: order.gatewayRef, settledAt: new Date(order.capturedAt ?? Date.now())}))[0];
+const succeed: Transition = (db, after) => {
+  const text = `We received ${formatRupees(after.amount)} for your card ending ${after.lastFour}. The reference is ${after.reference}.`;
+  return toSuccess(db, Object.assign(eventOf('payment_received', after, {subject: 'We received your payment', text}, creditJob(after.id)), after));
 };
 
-const move = async (deps: Deps, payment: PaymentRow, order: GatewayOrder | null): Promise<PaymentRow | undefined> => {
-  if (order?.status === 'success') return payment.status === 'success' ? payment : succeed(deps, payment, order);
-  const change = {id: payment.id, gatewayRef: order?.gatewayRef ?? payment.gatewayRef, settledAt: new Date()};
-  if (order?.status === 'created' || order?.status === 'pending')
-    return payment.status === 'initiated' ? (await toPending(deps.db, change))[0] : payment;
-  return isPaymentOpen(payment.status) ? (await toFailed(deps.db, change))[0] : payment;
+const nextStep = ({status}: PaymentRow, order: GatewayOrder | null): [Transition, Partial<PaymentRow>] | false => {
+  if (order?.status === 'success')
+    return status !== 'success' && [succeed, {status: 'success', settledAt: new Date(order.capturedAt ?? Date.now()), nextEnquiryAt: null}];
+  if (order?.status === 'created' || order?.status === 'pending') return status === 'initiated' && [toPending, {status: 'pending'}];
+  return isPaymentOpen(status) && [toFailed, {status: 'failed', settledAt: new Date()}];
 };
 
 /** Brings a payment into line with the gateway's word, where `null` is its word that there is no such order. */
@@ -54,7 +55,11 @@ export const settle = async (deps: Deps, payment: PaymentRow, order: GatewayOrde
     deps.metrics.gatewayMismatches.inc({});
     throw new Refusal('gateway_unavailable');
   }
-  return (await move(deps, payment, order)) ?? ownPayment(deps.db, payment, payment.id);
+  const step = nextStep(payment, order);
+  if (!step) return payment;
+  const [write, change] = step;
+  const after = {...payment, gatewayRef: order?.gatewayRef ?? payment.gatewayRef, ...change};
+  return (await write(deps.db, after)) ? after : ownPayment(deps.db, payment, payment.id);
 };
 
 export const enquire = async (deps: Deps, payment: PaymentRow): Promise<PaymentRow> => {

@@ -5,7 +5,7 @@ import {canPay, isPayable, PAYMENT_POLLING} from '@saakh/core';
 import {refuseIfChargeChanged} from '../cards/charges';
 import {liveCard} from '../cards/heldCard';
 import {inSeconds, MINUTE} from '../clock';
-import {preparedInsert} from '../database/prepared';
+import {batchedInsert} from '../database/batched';
 import type {Deps} from '../deps';
 import type {Handler} from '../http/handlers';
 import {spend} from '../operations/budgets';
@@ -15,7 +15,7 @@ import {checkOut} from './checkOut';
 import {paymentsUnderWay} from './paymentStore';
 import {type PaymentRow, payments} from './tables';
 
-const insertPayment = preparedInsert(payments);
+const insertPayment = batchedInsert(payments, 'accountId');
 
 const listedBank = async ({gateway}: Deps, bankCode: string | undefined): Promise<string> => {
   const bank = (await gateway.listBanks({})).banks.find(({code}) => code === bankCode);

@@ -94,7 +94,7 @@ export const cardSystemOperations = {
   },
   findCommands: {
     summary: 'The present records of these commands. One that is missing after its deadline will never be carried out',
-    input: oneAccount.extend({commandIds: z.array(id).max(PAGE_LIMIT)}),
+    input: z.object({commands: z.array(oneAccount.extend({commandId: id})).max(PAGE_LIMIT)}),
     output: z.object({records: z.array(commandRecord)}),
   },
   creditPayment: {

@@ -3,18 +3,16 @@ import {randomUUID} from 'node:crypto';
 import {indiaDate, monthOf, periodProblem, sum} from '@saakh/core';
 import type {ClosedCycle} from '@saakh/core/api';
 
-import {preparedInsert} from '../database/prepared';
 import type {Deps} from '../deps';
 import type {Handler} from '../http/handlers';
 import {spend} from '../operations/budgets';
 import type {CardAccount} from '../ports/cardSystem';
 import {Refusal} from '../refusal';
-import {allTransactions, type ListedRow} from '../transactions/selectTransactions';
+import type {ListedRow} from '../transactions/pageStatement';
+import {allTransactions} from '../transactions/selectTransactions';
 import {fullySyncedCard} from '../transactions/sync';
 import type {CycleContent} from './pdf/content';
 import {statements} from './tables';
-
-const insertStatement = preparedInsert(statements);
 
 const withLines = async ({db, log}: Deps, account: CardAccount, cycle: ClosedCycle): Promise<CycleContent> => {
   const lines: ListedRow[] = [];
@@ -56,6 +54,6 @@ export const makeStatement: Handler<'POST /statements'> = async (deps, {cardhold
 
   const fileName = `Saakh-statement-${card.lastFour}-${fromMonth === toMonth ? toMonth : `${fromMonth}-to-${toMonth}`}.pdf`;
   const statement = {id: randomUUID(), cardId, fromDate, toDate, fileName};
-  await insertStatement(deps.db, {...statement, cardholderId, content, generatedAt});
+  await deps.db.insert(statements).values({...statement, cardholderId, content, generatedAt});
   return {...statement, fileUri: `/api/statements/${statement.id}/file`, generatedAt: generatedAt.toISOString()};
 };

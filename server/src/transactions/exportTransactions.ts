@@ -1,7 +1,8 @@
 import {decimalRupees, indiaDate, indiaTime} from '@saakh/core';
 import {stringify} from 'csv-stringify/sync';
 
-import {allTransactions, type ListedRow} from './selectTransactions';
+import type {ListedRow} from './pageStatement';
+import {allTransactions} from './selectTransactions';
 import {fullySyncedCard} from './sync';
 import {CATEGORY_NAMES} from './wording';
 import type {Handler} from '../http/handlers';

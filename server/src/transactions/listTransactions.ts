@@ -4,7 +4,8 @@ import type {Received, Transaction, TransactionPage} from '@saakh/core/api';
 import type {HeldCard} from '../cards/heldCard';
 import type {Deps, Owner} from '../deps';
 import {Refusal} from '../refusal';
-import {type ListedRow, type Position, selectTransactions} from './selectTransactions';
+import type {ListedRow} from './pageStatement';
+import {type Position, selectTransactions} from './selectTransactions';
 import {syncedCard} from './sync';
 
 const describeTransaction = (row: ListedRow, {card, account}: HeldCard): Transaction => {

@@ -1,7 +1,7 @@
 import {CATEGORIES, DIRECTIONS} from '@saakh/core';
 import type {Posting} from '@saakh/core/api';
 import {sql} from 'drizzle-orm';
-import {boolean, date, index, jsonb, pgTable, primaryKey, text} from 'drizzle-orm/pg-core';
+import {boolean, date, index, integer, jsonb, pgTable, primaryKey, text, unique} from 'drizzle-orm/pg-core';
 
 import {instant, paise} from '../database/columns';
 
@@ -26,15 +26,39 @@ export const transactions = pgTable(
     /** Eligible for EMI when it was synced. Time can only take that away, so this narrows the search for what is eligible now. */
     convertible: boolean().notNull(),
     instalment: jsonb().$type<Posting['instalment']>(),
+    /** What it adds to spending. */
+    spent: paise().notNull().default(0),
   },
-  ({accountId, txnId, postedAt, cycle, category}) => [
+  ({accountId, txnId, postedAt, cycle, category, merchantKey, amount}) => [
     primaryKey({columns: [accountId, txnId]}),
     index('transactions_by_time').on(accountId, postedAt, txnId),
     index('transactions_by_cycle').on(accountId, cycle, postedAt, txnId),
     index('transactions_by_category').on(accountId, category, postedAt, txnId),
+    index('transactions_by_merchant').on(accountId, merchantKey, postedAt, txnId),
+    index('transactions_by_amount').on(accountId, amount),
     index('transactions_convertible')
       .on(accountId, postedAt, txnId)
       .where(sql`convertible`),
   ],
 );
 export type TransactionRow = typeof transactions.$inferSelect;
+
+/** Running totals of `transactions`, which a trigger there keeps. A row with no merchant is its whole cycle's. */
+export const totals = pgTable(
+  'totals',
+  {
+    accountId: text().notNull(),
+    cycle: text().notNull(),
+    merchant: text(),
+    merchantKey: text(),
+    spent: paise().notNull(),
+    purchases: integer().notNull(),
+  },
+  ({accountId, cycle, merchant, spent}) => [
+    unique('one_total_per_merchant').on(accountId, cycle, merchant).nullsNotDistinct(),
+    index('totals_by_size')
+      .on(accountId, cycle, spent.desc().nullsFirst(), merchant)
+      .where(sql`merchant is not null`),
+  ],
+);
+export type TotalRow = typeof totals.$inferSelect;
