@@ -1,16 +1,21 @@
 import type {CardCommand} from '@saakh/server/ports/cardCommands';
 import type {CardSystem} from '@saakh/server/ports/cardSystem';
-import {compactDecrypt, exportJWK, generateKeyPair, type GenerateKeyPairResult} from 'jose';
+import {compactDecrypt, type CryptoKey, exportJWK, generateKeyPair} from 'jose';
 
 import {known} from './state';
 
-let keys: Promise<GenerateKeyPairResult> | undefined;
-const keyPair = (): Promise<GenerateKeyPairResult> => (keys ??= generateKeyPair('RSA-OAEP-256'));
+type Keys = {privateKey: CryptoKey; published: Awaited<ReturnType<CardSystem['getPinKey']>>};
 
-export const getPinKey: CardSystem['getPinKey'] = async () => {
-  const {n, e} = await exportJWK((await keyPair()).publicKey);
-  return {kty: 'RSA', kid: 'stand-in', n: known(n), e: known(e)};
+const newKeys = async (): Promise<Keys> => {
+  const {privateKey, publicKey} = await generateKeyPair('RSA-OAEP-256');
+  const {n, e} = await exportJWK(publicKey);
+  return {privateKey, published: {kty: 'RSA', kid: 'stand-in', n: known(n), e: known(e)}};
 };
+
+let keys: Promise<Keys> | undefined;
+const keyPair = (): Promise<Keys> => (keys ??= newKeys());
+
+export const getPinKey: CardSystem['getPinKey'] = async () => (await keyPair()).published;
 
 export const openPin = async ({commandId, cardId, instruction}: CardCommand): Promise<string | undefined> => {
   if (instruction.type !== 'pin_change') return undefined;

@@ -18,7 +18,7 @@ export const startMailServer = async (
     closeTimeout: 100,
     onMailFrom: (_address, _session, done) => done(troubles.mail && Object.assign(new Error('Try later'), {responseCode: 451})),
     onData: (stream, {envelope}, done) =>
-      simpleParser(stream).then(({subject, text = ''}) => {
+      simpleParser(stream, {skipTextToHtml: true}).then(({subject, text = ''}) => {
         for (const {address} of envelope.rcptTo) receive({channel: 'mail', to: address, subject, text});
         done();
       }, done),
