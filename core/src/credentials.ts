@@ -4,6 +4,9 @@ export const LOCKOUT = {failures: 5, seconds: 30 * 60} as const;
 export const SESSION = {idleSeconds: 5 * 60, warningSeconds: 60, activityEverySeconds: 30, longestSeconds: 12 * 60 * 60} as const;
 export const CODE = {digits: 6, validSeconds: 5 * 60, tries: 3, resendAfterSeconds: 30, resends: 3} as const;
 
+/** Of a user name or password as typed at sign-in. */
+export const LOGIN_MAX_LENGTH = 100;
+
 export const parseCode = (text: string): Reading<string, DigitsProblem> => parseDigits(text, CODE.digits);
 
 export const foldUserName = (text: string): string => plainText(text).toLowerCase();

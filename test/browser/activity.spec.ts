@@ -28,6 +28,18 @@ test('a long list pages as it scrolls, and is searched, filtered and exported', 
   await user.sees('Unbilled₹1,477.00', '₹777.00');
 });
 
+test('with the bank silent, the list and the charts show what is stored and say so', async ({user, me, standIns}) => {
+  me.buy(777);
+  await user.signIn(me);
+  await user.sees('Lotus Electronics');
+  standIns.troubles.cardSystem = operation => (operation === 'listChanges' ? 'down' : undefined);
+  await user.openTab('Activity');
+  await user.isOn('Activity');
+  await user.sees('The bank is not responding', '₹777.00');
+  await user.press('Spending');
+  await user.sees('₹5,777.00', 'The bank is not responding');
+});
+
 test('"Not mine" blocks the card at once and becomes a request that staff can answer', async ({page, user, me, standIns}) => {
   await user.signIn(me, `/home/transactions/${me.buy(899).txnId}`);
   await user.press('Report this transaction');

@@ -5,7 +5,7 @@ import type {AppStore} from '../store';
 import {reportActivity} from '../store/session.actions';
 import {sessionEnded} from '../store/session.slice';
 
-export type IdleWatch = {notePresence: () => void; start: () => () => void};
+type IdleWatch = {notePresence: () => void; start: () => () => void};
 
 const BROWSER_EVENTS = Platform.OS === 'web' ? ['pointerdown', 'keydown', 'wheel'] : [];
 

@@ -5,7 +5,7 @@ import {dismissToast} from '../components/messages/Toasts';
 import {isPassing, type Problem} from '../services/api';
 import {problemOf} from '../services/problemOf';
 
-export type Action<Args extends unknown[]> = {run: (...args: Args) => void; isBusy: boolean; refusal: Problem | undefined};
+type Action<Args extends unknown[]> = {run: (...args: Args) => void; isBusy: boolean; refusal: Problem | undefined};
 
 /**
  * Something that the user does, one at a time. A passing failure is a toast whose Retry repeats it with the same arguments.

@@ -1,12 +1,13 @@
 import type {Challenge, Confirmation} from '@saakh/core/api';
 import {useMachine} from '@xstate/react';
-import {fromPromise} from 'xstate';
+import {fromPromise, type PromiseActorLogic} from 'xstate';
 
 import {useProblemToast} from './useProblemToast';
 import {useSend} from './useSend';
 import {dismissToast} from '../components/messages/Toasts';
 import {codeFlowMachine, type SentCode} from '../machines/codeFlow.machine';
 import type {Problem} from '../services/api';
+import {problemOf} from '../services/problemOf';
 
 type Steps<Details, Outcome> = {
   askForCode: (details: Details) => Promise<Challenge>;
@@ -29,15 +30,18 @@ export type CodeFlow<Details, Outcome = unknown> = CodeEntry & {
   outcome: Outcome | undefined;
 };
 
+const actor = <Output, Input>(step: (input: Input) => Promise<Output>): PromiseActorLogic<Output, Input> =>
+  fromPromise(({input}) => step(input).catch((error: unknown) => Promise.reject(problemOf(error))));
+
 export const useCodeFlow = <Details, Outcome>({askForCode, confirm}: Steps<Details, Outcome>): CodeFlow<Details, Outcome> => {
   const send = useSend();
   const toastProblem = useProblemToast();
   const [snapshot, tell] = useMachine(
     codeFlowMachine.provide({
       actors: {
-        askForCode: fromPromise(({input}) => askForCode(input.details as Details)),
-        confirm: fromPromise(({input: {details, ...proof}}): Promise<unknown> => confirm(details as Details, proof)),
-        resend: fromPromise(({input}) => send('POST /otp/resend', input)),
+        askForCode: actor(({details}) => askForCode(details as Details)),
+        confirm: actor(({details, ...proof}): Promise<unknown> => confirm(details as Details, proof)),
+        resend: actor(challenge => send('POST /otp/resend', challenge)),
       },
       actions: {dismissToast, offerRetry: ({self, context}, problem) => toastProblem(problem, () => self.send(context.attempt))},
     }),

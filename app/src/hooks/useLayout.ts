@@ -3,7 +3,7 @@ import {useWindowDimensions} from 'react-native';
 import {GUTTER} from '../styles/metrics';
 
 /** `isWide` has the side rail and two columns; `isRoomy` has room for the rail's full width; `isShort` has none to pin things in. */
-export type Layout = {isWide: boolean; isRoomy: boolean; isShort: boolean; gutter: number};
+type Layout = {isWide: boolean; isRoomy: boolean; isShort: boolean; gutter: number};
 
 export const useLayout = (): Layout => {
   const {width, height, fontScale} = useWindowDimensions();

@@ -4,7 +4,7 @@ import {useAppStore} from '../store';
 import {call} from '../store/call';
 import {readsOutdated} from '../store/reads.api';
 
-export type Send = <Name extends RouteName>(name: Name, input: Sent<Name>) => Promise<Reply<Name>>;
+type Send = <Name extends RouteName>(name: Name, input: Sent<Name>) => Promise<Reply<Name>>;
 
 const CHANGES_WHAT_IS_READ = /^POST \/(payments|emi|services|profile)/;
 

@@ -3,7 +3,6 @@ import {randomUUID} from 'expo-crypto';
 import {assign, type PromiseActorLogic, setup} from 'xstate';
 
 import {isPassing, type Problem} from '../services/api';
-import {problemOf} from '../services/problemOf';
 
 export type SentCode = Challenge & {resendAt: number; mobileMasked?: string; emailMasked?: string};
 
@@ -11,6 +10,7 @@ type Event = {type: 'start'; details: unknown} | {type: 'submit'; code: string} 
 
 type Context = {attempt: Event; details?: unknown; sentCode?: SentCode; code: string; idempotencyKey: string; refusal?: Problem; outcome?: unknown};
 
+/** Each fails with a `Problem`. */
 type Actors = {
   askForCode: PromiseActorLogic<Challenge, {details: unknown}>;
   resend: PromiseActorLogic<Challenge, {challengeId: string}>;
@@ -22,7 +22,7 @@ const ABOUT_THE_CODE: Problem['code'][] = ['wrong_code', 'code_expired', 'code_v
 const challengeOf = ({sentCode}: Context): {challengeId: string} => ({challengeId: sentCode?.challengeId ?? ''});
 
 type Failed = {event: {error: unknown}};
-const problem = ({event}: Failed): Problem => problemOf(event.error);
+const problem = ({event}: Failed): Problem => event.error as Problem;
 const offerRetry = {guard: (failed: Failed) => isPassing(problem(failed)), actions: {type: 'offerRetry', params: problem}} as const;
 const keepRefusal = {actions: {type: 'keepRefusal', params: problem}} as const;
 

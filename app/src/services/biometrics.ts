@@ -6,7 +6,7 @@ const SECRET = 'device-secret';
 /** Authentication works only under a keychain service that no ordinary item shares. */
 const GUARDED = {keychainService: 'saakh.biometric', requireAuthentication: true, keychainAccessible: SecureStore.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY};
 
-export type Biometrics = {
+type Biometrics = {
   isAvailable: () => boolean;
   /** False if the user declines the prompt that Android shows for it. */
   keepSecret: (secret: string, prompt: string) => Promise<boolean>;

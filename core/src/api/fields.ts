@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {parseCardNumber, parsePin} from '../cards';
 import {CHANNELS, REGIONS} from '../controls';
-import {foldUserName, parseCode, parseUserName, unmetPasswordRules} from '../credentials';
+import {foldUserName, LOGIN_MAX_LENGTH, parseCode, parseUserName, unmetPasswordRules} from '../credentials';
 import {parseBirthDate, parseExpiry} from '../dates';
 import {TENURES} from '../emi';
 import {type ErrorCode, ERRORS} from '../errors';
@@ -37,8 +37,8 @@ export const newPassword = typed(value => {
 });
 
 /** Signing in applies no rule to either, so a wrong one is answered the same whatever it looks like. */
-export const userName = text(100).min(1).transform(foldUserName);
-export const password = text(100).min(1);
+export const userName = text(LOGIN_MAX_LENGTH).min(1).transform(foldUserName);
+export const password = text(LOGIN_MAX_LENGTH).min(1);
 
 /** An identifier that the card system or gateway made. */
 export const outsideId = z.string().regex(/^[\w.:-]{1,64}$/);

@@ -1,7 +1,7 @@
 import type {Card} from '@saakh/core/api';
 import {type FC, type ReactNode, useEffect, useEffectEvent, useState} from 'react';
 
-import {storyOf} from './RequestOutcome';
+import {storyOf} from './requests';
 import {Skeleton} from '../../components/indicators/Skeleton';
 import {toast} from '../../components/messages/Toasts';
 import {useCommand} from '../../hooks/useCommand';

@@ -8,14 +8,11 @@ import {useWording} from '../../../providers/WordingProvider';
 import {Panel, Spread, Stack, Wrap} from '../../containers/Layout';
 import {Meter} from '../../indicators/Meter';
 import {Text} from '../../text/Text';
+import {Headline} from '../Figures';
 
 const Tall = styled(Panel)`
   flex-grow: 1;
   justify-content: space-between;
-`;
-
-const Headline = styled.View`
-  flex-shrink: 1;
 `;
 
 type Props = {figures: AccountFigures};
@@ -50,14 +47,7 @@ export const Dues: FC<PropsWithChildren<Props & {action?: ReactNode}>> = ({figur
     <Tall>
       <Stack $gap={6}>
         <Spread $gap={4}>
-          <Headline accessible>
-            <Text size={12} tone="muted">
-              {t('home.totalDue')}
-            </Text>
-            <Text size={28} strong>
-              {formatRupees(figures.totalDue)}
-            </Text>
-          </Headline>
+          <Headline label={t('home.totalDue')} amount={figures.totalDue} />
           {action}
         </Spread>
         <Spread>

@@ -1,5 +1,6 @@
+import {formatRupees, type Paise} from '@saakh/core';
 import type {FC} from 'react';
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 import styled from 'styled-components/native';
 
 import {edges} from '../../../styles/colours';
@@ -67,4 +68,20 @@ export const Details: FC<{figures: Figures}> = ({figures}) => (
       </View>
     ))}
   </Panel>
+);
+
+const Shrinking = styled.View`
+  flex-shrink: 1;
+`;
+
+/** The one large amount of a screen. */
+export const Headline: FC<ViewProps & {label: string; amount: Paise}> = ({label, amount, ...props}) => (
+  <Shrinking accessible {...props}>
+    <Text size={12} tone="muted">
+      {label}
+    </Text>
+    <Text size={28} strong>
+      {formatRupees(amount)}
+    </Text>
+  </Shrinking>
 );

@@ -6,7 +6,8 @@ import {NewPasswordStep} from './NewPasswordStep';
 import {UserIcon} from '../../../assets/icons';
 import {Button} from '../../../components/buttons/Button';
 import {CardFields, NO_CARD_YET} from '../../../components/fields/CardFields';
-import {Form, FormField} from '../../../components/fields/FormField';
+import {Form} from '../../../components/fields/FormField';
+import {UserNameField} from '../../../components/fields/LoginFields';
 import {Placard} from '../../../components/messages/Placard';
 import {RadioList} from '../../../components/rows/ChoiceRow';
 import {Details} from '../../../components/views/Figures';
@@ -63,17 +64,7 @@ export const ForgotScreen: FC = () => {
       />
       <RefusalNotice refusal={flow.refusal} />
       <Form form={form} onSubmit={submit}>
-        {forgot === 'password' ? (
-          <FormField
-            name="userName"
-            label={t('signIn.userName')}
-            check={text => !text.trim() && 'problems.userName.empty'}
-            autoComplete="username"
-            maxLength={100}
-          />
-        ) : (
-          <CardFields />
-        )}
+        {forgot === 'password' ? <UserNameField /> : <CardFields />}
       </Form>
     </Screen>
   );

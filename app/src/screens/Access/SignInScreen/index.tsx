@@ -4,7 +4,8 @@ import {useForm} from 'react-hook-form';
 import {FingerprintPatternIcon} from '../../../assets/icons';
 import {Button} from '../../../components/buttons/Button';
 import {TextButton} from '../../../components/buttons/TextButton';
-import {Form, FormField} from '../../../components/fields/FormField';
+import {Form} from '../../../components/fields/FormField';
+import {CurrentPasswordField, UserNameField} from '../../../components/fields/LoginFields';
 import {Notice} from '../../../components/messages/Notice';
 import {useAction} from '../../../hooks/useAction';
 import {useSend} from '../../../hooks/useSend';
@@ -56,22 +57,8 @@ export const SignInScreen: FC = () => {
       {hasExpired && !signIn.refusal && <Notice text={t(isPaying ? 'signIn.toSeePayment' : 'errors.session_ended')} />}
       <RefusalNotice refusal={signIn.refusal} />
       <Form form={form} onSubmit={submit}>
-        <FormField
-          name="userName"
-          next="password"
-          label={t('signIn.userName')}
-          check={text => !text.trim() && 'problems.userName.empty'}
-          autoComplete="username"
-          maxLength={100}
-        />
-        <FormField
-          name="password"
-          label={t('signIn.password')}
-          check={text => !text && 'problems.password.empty'}
-          isSecret
-          autoComplete="current-password"
-          maxLength={100}
-        />
+        <UserNameField next="password" />
+        <CurrentPasswordField name="password" label={t('signIn.password')} />
       </Form>
       <TextButton label={t('welcome.forgot')} onPress={() => navigate('Forgot')} />
     </Screen>

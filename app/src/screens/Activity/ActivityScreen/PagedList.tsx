@@ -5,7 +5,6 @@ import styled from 'styled-components/native';
 import {ListIcon, SearchIcon} from '../../../assets/icons';
 import {Stack} from '../../../components/containers/Layout';
 import {PullToRefresh} from '../../../components/indicators/PullToRefresh';
-import {Notice} from '../../../components/messages/Notice';
 import {Placard} from '../../../components/messages/Placard';
 import {Stripe} from '../../../components/rows/List';
 import {TransactionRow} from '../../../components/rows/TransactionRow';
@@ -14,6 +13,7 @@ import type {TransactionPages} from '../../../hooks/useTransactionPages';
 import {useWording} from '../../../providers/WordingProvider';
 import {GUTTER} from '../../../styles/metrics';
 import {Unread} from '../../parts/Loaded';
+import {MayBeOld} from '../../parts/MayBeOld';
 
 const Bleed = styled.View<{$by: number}>`
   flex: 1;
@@ -49,7 +49,7 @@ export const PagedList: FC<Props> = ({pages, isPlainUnbilled, openId, onOpen, ch
         ListHeaderComponent={
           <Inset $by={bleed} $gap={8}>
             {children}
-            {pages.data?.bankResponding === false && <Notice tone="caution" title={t('common.bankDown')} text={t('common.mayBeOld')} />}
+            <MayBeOld reply={pages.data} />
           </Inset>
         }
         ListEmptyComponent={<Inset $by={bleed}>{pages.data ? nothing : <Unread reading={pages} />}</Inset>}

@@ -1,6 +1,5 @@
 import {formatRupees, sum} from '@saakh/core';
 import type {FC} from 'react';
-import {View} from 'react-native';
 
 import {StoreIcon} from '../../../assets/icons';
 import {TextButton} from '../../../components/buttons/TextButton';
@@ -9,10 +8,12 @@ import {Meter} from '../../../components/indicators/Meter';
 import {Placard} from '../../../components/messages/Placard';
 import {Heading, Text} from '../../../components/text/Text';
 import {CycleChart} from '../../../components/views/CycleChart';
+import {Headline} from '../../../components/views/Figures';
 import {useSpending} from '../../../hooks/useSpending';
 import {type RouteProps, useOpenTab, useStack} from '../../../navigation/routes';
 import {useWording} from '../../../providers/WordingProvider';
 import {Unread} from '../../parts/Loaded';
+import {MayBeOld} from '../../parts/MayBeOld';
 import {Screen} from '../../parts/Screen';
 
 export const SpendingScreen: FC<RouteProps<'Spending'>> = ({route}) => {
@@ -32,17 +33,11 @@ export const SpendingScreen: FC<RouteProps<'Spending'>> = ({route}) => {
   const period = cycle && cycle !== 'unbilled' ? month(cycle) : t(cycle ? 'activity.unbilled' : 'activity.all');
   return (
     <Screen isBroad title={t('spending.title')} subtitle={t('spending.counted')} reading={reading}>
+      <MayBeOld reply={reading.data} />
       <Columns>
         <Column isMain>
           <Panel>
-            <View accessible aria-live="polite">
-              <Text size={12} tone="muted">
-                {period}
-              </Text>
-              <Text size={28} strong>
-                {formatRupees(total)}
-              </Text>
-            </View>
+            <Headline aria-live="polite" label={period} amount={total} />
             <CycleChart cycles={cycles} chosen={cycle} onChoose={chosen => setParams({cycle: chosen})} />
             <Spread>
               <TextButton needsNetwork label={t('spending.seeTransactions')} onPress={() => openTab('Activity', {cycle: cycle ?? 'all'})} />

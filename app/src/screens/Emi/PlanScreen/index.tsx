@@ -1,13 +1,12 @@
 import {emiCost, formatRupees, indiaDate} from '@saakh/core';
 import type {EmiPlan} from '@saakh/core/api';
 import type {FC} from 'react';
-import {View} from 'react-native';
 
 import {Panel, Spread} from '../../../components/containers/Layout';
 import {Meter} from '../../../components/indicators/Meter';
 import {Notice} from '../../../components/messages/Notice';
 import {Heading, Text} from '../../../components/text/Text';
-import {Details} from '../../../components/views/Figures';
+import {Details, Headline} from '../../../components/views/Figures';
 import {StatusPill} from '../../../components/views/StatusPill';
 import {pickOut} from '../../../hooks/useRead';
 import type {RouteProps} from '../../../navigation/routes';
@@ -29,14 +28,7 @@ const Plan: FC<{plan: EmiPlan}> = ({plan}) => {
       {status === 'rejected' && <Notice tone="caution" title={t('plan.rejected')} text={plan.rejectionNote ?? t('plan.rejectedText')} />}
       <Panel $gap={8}>
         <Spread>
-          <View accessible>
-            <Text size={12} tone="muted">
-              {t('plan.instalment')}
-            </Text>
-            <Text size={28} strong>
-              {formatRupees(plan.monthlyInstalment)}
-            </Text>
-          </View>
+          <Headline label={t('plan.instalment')} amount={plan.monthlyInstalment} />
           <StatusPill status={plan.confirming ? 'confirming' : status} />
         </Spread>
         {status === 'active' && <Meter share={paidInstalments / months} />}

@@ -2,7 +2,8 @@ import type {FC} from 'react';
 import {useForm} from 'react-hook-form';
 
 import {Button} from '../../../components/buttons/Button';
-import {Form, FormField} from '../../../components/fields/FormField';
+import {Form} from '../../../components/fields/FormField';
+import {CurrentPasswordField} from '../../../components/fields/LoginFields';
 import {NewPasswordFields, NO_PASSWORD_YET} from '../../../components/fields/NewPasswordFields';
 import {toast} from '../../../components/messages/Toasts';
 import {useAction} from '../../../hooks/useAction';
@@ -39,15 +40,7 @@ export const ChangePasswordScreen: FC = () => {
       footer={<Button needsNetwork label={t('password.change')} isBusy={change.isBusy} onPress={submit} />}>
       <RefusalNotice refusal={change.refusal} />
       <Form form={form} onSubmit={submit}>
-        <FormField
-          name="currentPassword"
-          next="newPassword"
-          label={t('password.current')}
-          check={text => !text && 'problems.password.empty'}
-          isSecret
-          autoComplete="current-password"
-          maxLength={100}
-        />
+        <CurrentPasswordField name="currentPassword" next="newPassword" label={t('password.current')} />
         <NewPasswordFields label={t('password.new')} />
       </Form>
     </Screen>

@@ -18,8 +18,8 @@ import {useStored} from '../../../store';
 import {edges} from '../../../styles/colours';
 import {Unread} from '../../parts/Loaded';
 import {Screen} from '../../parts/Screen';
-import {RequestFigures, storyOf} from '../RequestOutcome';
-import {standingOf, useRequests} from '../requests';
+import {RequestFigures} from '../RequestFigures';
+import {standingOf, storyOf, useRequests} from '../requests';
 
 const Stop = styled(Row)`
   min-height: 60px;

@@ -2,7 +2,6 @@ import {indiaDate, isRequestOpen} from '@saakh/core';
 import type {FC} from 'react';
 
 import {ClipboardListIcon} from '../../../assets/icons';
-import {Notice} from '../../../components/messages/Notice';
 import {Placard} from '../../../components/messages/Placard';
 import {List} from '../../../components/rows/List';
 import {ListRow} from '../../../components/rows/ListRow';
@@ -10,9 +9,9 @@ import {StatusPill} from '../../../components/views/StatusPill';
 import {useStack} from '../../../navigation/routes';
 import {useWording} from '../../../providers/WordingProvider';
 import {Unread} from '../../parts/Loaded';
+import {MayBeOld} from '../../parts/MayBeOld';
 import {Screen} from '../../parts/Screen';
-import {storyOf} from '../RequestOutcome';
-import {standingOf, useRequests} from '../requests';
+import {standingOf, storyOf, useRequests} from '../requests';
 
 export const RequestsScreen: FC = () => {
   const {t, day} = useWording();
@@ -21,7 +20,7 @@ export const RequestsScreen: FC = () => {
   const requests = reading.data?.requests;
   return (
     <Screen title={t('requests.title')} reading={reading}>
-      {reading.data?.bankResponding === false && <Notice tone="caution" title={t('common.bankDown')} text={t('common.mayBeOld')} />}
+      <MayBeOld reply={reading.data} />
       {!requests && <Unread reading={reading} />}
       {requests?.length === 0 && <Placard icon={ClipboardListIcon} title={t('requests.none')} text={t('requests.noneText')} />}
       {!!requests?.length && (

@@ -15,6 +15,7 @@ import {useWording} from '../../../providers/WordingProvider';
 import {StatusNotices} from '../../parts/CardNotices';
 import {Helpline} from '../../parts/Helpline';
 import {Unread} from '../../parts/Loaded';
+import {MayBeOld} from '../../parts/MayBeOld';
 import {Screen} from '../../parts/Screen';
 import {CardSwitch} from '../CardSwitch';
 import {useRequests} from '../requests';
@@ -59,7 +60,7 @@ export const ServicesScreen: FC = () => {
         <Columns>
           <Column>
             <CardFace card={summary} />
-            {!summary.bankResponding && <Notice tone="caution" title={t('common.bankDown')} text={t('common.mayBeOld')} />}
+            <MayBeOld reply={summary} />
             {open.some(request => request.confirming) && <Notice tone="waiting" title={t('request.confirming')} text={t('request.confirmingText')} />}
             <StatusNotices summary={summary} />
           </Column>
