@@ -1,8 +1,12 @@
+CREATE TABLE "merchants" (
+	"account_id" text PRIMARY KEY NOT NULL,
+	"keys" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "totals" (
 	"account_id" text NOT NULL,
 	"cycle" text NOT NULL,
 	"merchant" text,
-	"merchant_key" text,
 	"spent" bigint NOT NULL,
 	"purchases" integer NOT NULL,
 	CONSTRAINT "one_total_per_merchant" UNIQUE NULLS NOT DISTINCT("account_id","cycle","merchant")

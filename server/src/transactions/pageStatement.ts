@@ -31,13 +31,18 @@ const CONDITIONS: Record<string, {where?: SQL; takes?: Shape}> = {
 
 const NEWEST = sql`order by ${postedAt} desc, ${txnId} desc limit ${given('limit')}`;
 
+const isCallers = eq(accountId, given('accountId'));
+
+/** Checked on each row, and never chosen to find rows by. PostgreSQL plans for the usual card, on which any index will do. */
+const asFilter = (condition: SQL | undefined): SQL => sql`(${condition}) is true`;
+
 /** Each merchant's newest rows and those of the amount, by their own indexes, so that the rest of the history is never read. */
-const lookedUp = (where: SQL | undefined): SQL => sql`(
+const lookedUp = (where: SQL): SQL => sql`(
   select found.* from unnest(${given('keys')}) key, lateral (select * from ${transactions} where ${where} and ${merchantKey} = key ${NEWEST}) found
-  union select * from ${transactions} where ${where} and ${hasAmount}) transactions`;
+  union select * from ${transactions} where ${isCallers} and ${hasAmount} and ${asFilter(where)}) transactions`;
 
 const build = (name: string, used: string[]): Prepared<ListedRow[]> => {
-  const where = and(eq(accountId, given('accountId')), gte(cycle, given('oldest')), ...used.map(key => CONDITIONS[key]?.where));
+  const where = sql`${and(isCallers, asFilter(gte(cycle, given('oldest'))), ...used.map(key => CONDITIONS[key]?.where))}`;
   const rows = used.includes('narrow') ? lookedUp(where) : sql`${transactions} where ${where}`;
   return batchedPerCaller<ListedRow>(
     name,

@@ -1,11 +1,12 @@
 import {shownCycles} from './cycles';
 import {syncedCard} from './sync';
-import {ALL_CYCLES, topMerchants, totalsOfCycles} from './totals';
+import {ALL_CYCLES, followCycles, topMerchants, totalsOfCycles} from './totals';
 import type {Handler} from '../http/handlers';
 
 export const readSpending: Handler<'GET /spending'> = async (deps, session, query) => {
-  const {account, freshness} = await syncedCard(deps, session, query.cardId);
-  const [accountId, cycles] = [account.accountId, shownCycles(account)];
+  const held = await syncedCard(deps, session, query.cardId);
+  await followCycles(deps.db, held);
+  const [accountId, cycles] = [held.account.accountId, shownCycles(held.account)];
   const [totals, merchants] = await Promise.all([
     totalsOfCycles(deps.db, {accountId, cycles}),
     topMerchants(deps.db, {accountId, cycle: query.cycle ?? ALL_CYCLES}),
@@ -17,6 +18,6 @@ export const readSpending: Handler<'GET /spending'> = async (deps, session, quer
   return {
     cycles: cycles.filter(hasPlace).map(cycle => ({cycle, amount: totals.find(total => total.cycle === cycle)?.spent ?? 0})),
     merchants: merchants.map(({merchant, spent, purchases}) => ({merchant, amount: spent, purchases})),
-    ...freshness,
+    ...held.freshness,
   };
 };

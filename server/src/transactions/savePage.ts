@@ -3,7 +3,7 @@ import type {Posting} from '@saakh/core/api';
 import {and, eq, getTableColumns, sql} from 'drizzle-orm';
 
 import {searchKey} from './searchKey';
-import {type TransactionRow, transactions} from './tables';
+import {merchants, type TransactionRow, transactions} from './tables';
 import {type AccountRow, cardAccounts} from '../cards/tables';
 import {batchedWrite} from '../database/batched';
 import type {Queryable} from '../database/connection';
@@ -23,13 +23,24 @@ const advanceAndUpsert = batchedWrite('save_pages', 'accountId', {accountId: 'te
       .where(and(eq(cardAccounts.accountId, given('accountId')), sql`${cardAccounts.syncCursor} is not distinct from ${given('cursorWas')}`))
       .returning({accountId: cardAccounts.accountId, rows: given('rows').as('rows')}),
   );
+  const rows = sql`advanced, ${givenRows(ROW, sql`advanced.rows`)}`;
   const upserted = db.$with('upserted').as(
     db
       .insert(transactions)
-      .select(sql`select given.* from advanced, ${givenRows(ROW, sql`advanced.rows`)}`)
+      .select(sql`select given.* from ${rows}`)
       .onConflictDoUpdate({target: [transactions.accountId, transactions.txnId], set: asInserted(ROW)}),
   );
-  return db.with(advanced, upserted).select({accountId: advanced.accountId}).from(advanced);
+  const named = db.$with('named').as(
+    db
+      .insert(merchants)
+      .select(sql`select ${given('accountId')}, array_agg(distinct ${given('merchantKey')}) from ${rows} group by 1`)
+      .onConflictDoUpdate({
+        target: merchants.accountId,
+        set: {keys: sql`array(select distinct unnest(${merchants.keys} || excluded.keys))`},
+        setWhere: sql`not ${merchants.keys} @> excluded.keys`,
+      }),
+  );
+  return db.with(advanced, upserted, named).select({accountId: advanced.accountId}).from(advanced);
 });
 
 const toRow = (accountId: string, posting: Posting): TransactionRow => ({

@@ -1,5 +1,4 @@
 import {savePage} from './savePage';
-import {followCycles} from './totals';
 import {refreshAccounts} from '../cards/accountStore';
 import {type StoredCard, storedCard} from '../cards/heldCard';
 import type {Deps, Owner} from '../deps';
@@ -13,7 +12,6 @@ const PAGES_FOR_A_JOB = 20;
 
 const pull = async (deps: Deps, owner: Owner, held: StoredCard, pagesLeft: number): Promise<SyncedCard> => {
   const {stored, account, card} = held;
-  await followCycles(deps.db, held);
   if (pagesLeft === 0) {
     await enqueue(deps.db, job('syncHistory', {cardholderId: owner.cardholderId, cardId: card.cardId}, account.accountId));
     return {freshness: {complete: false, bankResponding: true}, ...held};

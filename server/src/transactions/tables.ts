@@ -43,17 +43,13 @@ export const transactions = pgTable(
 );
 export type TransactionRow = typeof transactions.$inferSelect;
 
-/** Running totals of `transactions`, which a trigger there keeps. A row with no merchant is its whole cycle's. */
+/** Every `merchantKey` that an account's transactions have had, in one row, which a search reads instead of them. */
+export const merchants = pgTable('merchants', {accountId: text().primaryKey(), keys: text().array().notNull()});
+
+/** Running totals of spending, which a trigger on `transactions` keeps. A row with no merchant is its whole cycle's. */
 export const totals = pgTable(
   'totals',
-  {
-    accountId: text().notNull(),
-    cycle: text().notNull(),
-    merchant: text(),
-    merchantKey: text(),
-    spent: paise().notNull(),
-    purchases: integer().notNull(),
-  },
+  {accountId: text().notNull(), cycle: text().notNull(), merchant: text(), spent: paise().notNull(), purchases: integer().notNull()},
   ({accountId, cycle, merchant, spent}) => [
     unique('one_total_per_merchant').on(accountId, cycle, merchant).nullsNotDistinct(),
     index('totals_by_size')

@@ -1,4 +1,4 @@
-import {and, desc, eq, gt, gte, isNotNull, isNull, sql, sum} from 'drizzle-orm';
+import {and, desc, eq, gt, gte, isNotNull, sql, sum} from 'drizzle-orm';
 
 import {oldestCycle} from './cycles';
 import {type TotalRow, totals} from './tables';
@@ -11,18 +11,16 @@ import {given} from '../database/given';
 /** Stands for the cycles that the app shows, taken together. */
 export const ALL_CYCLES = 'all';
 
-const {accountId, cycle, merchant, merchantKey, spent, purchases} = totals;
+const {accountId, cycle, merchant, spent, purchases} = totals;
 const isCallers = eq(accountId, given('accountId'));
 
 export const totalsOfCycles = batchedPerCaller<Pick<TotalRow, 'cycle' | 'spent' | 'purchases'>>(
   'totals_of_cycles',
   {accountId, cycles: 'text[]'},
   {cycle, spent, purchases},
-  db =>
-    db
-      .select()
-      .from(totals)
-      .where(and(isCallers, sql`${cycle} = any(${given('cycles')})`, isNull(merchant))),
+  () =>
+    sql`select found.* from unnest(${given('cycles')}) wanted,
+      lateral (select * from ${totals} where ${isCallers} and ${cycle} = wanted and ${merchant} is null limit 1) found`,
 );
 
 export const topMerchants = batchedPerCaller<{merchant: string} & Pick<TotalRow, 'spent' | 'purchases'>>(
@@ -36,16 +34,6 @@ export const topMerchants = batchedPerCaller<{merchant: string} & Pick<TotalRow,
       .where(and(isCallers, eq(cycle, given('cycle')), isNotNull(merchant), gt(spent, 0)))
       .orderBy(desc(spent), merchant)
       .limit(5),
-);
-
-/** Up to `limit` of an account's merchants whose search key holds `key`. */
-export const merchantsMatching = batchedPerCaller<Pick<TotalRow, 'merchantKey'>>(
-  'merchants_matching',
-  {accountId, key: merchantKey, limit: 'int'},
-  {merchantKey},
-  () =>
-    sql`select ${merchantKey} from ${totals}
-      where ${isCallers} and ${cycle} = ${ALL_CYCLES} and strpos(${merchantKey}, ${given('key')}) > 0 limit ${given('limit')}`,
 );
 
 /** A closed cycle pushes the oldest out of sight, so once a month the totals of all cycles are added up afresh from those of each. */
@@ -62,8 +50,8 @@ export const followCycles = async (db: Database, {account, stored}: StoredCard):
     if (!rowCount) return;
     await tx.delete(totals).where(and(isThisAccounts, eq(cycle, ALL_CYCLES)));
     await tx.insert(totals).select(
-      sql`select ${accountId}, ${ALL_CYCLES}, ${merchant}, ${merchantKey}, ${sum(spent)}, ${sum(purchases)} from ${totals}
-        where ${and(isThisAccounts, gte(cycle, totalsFrom))} group by ${accountId}, ${merchant}, ${merchantKey}`,
+      sql`select ${accountId}, ${ALL_CYCLES}, ${merchant}, ${sum(spent)}, ${sum(purchases)} from ${totals}
+        where ${and(isThisAccounts, gte(cycle, totalsFrom))} group by ${accountId}, ${merchant}`,
     );
   });
 };
