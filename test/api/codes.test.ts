@@ -91,6 +91,15 @@ test.each(['down', 'hang'])('with the SMS service %s, the user is told and loses
   expect(await ok(resend())).toMatchObject({resendsLeft: 2});
 });
 
+test('codes that could not be sent do not use up the allowance', async () => {
+  const me = await cardholder();
+  standIns.troubles.sms = 'down';
+  const send = () => me.call('POST /otp/send', {cardId: me.cardId, intent: {purpose: 'pin'}});
+  expect(tally(await atOnce(send))).toEqual({code_not_sent: 20});
+  delete standIns.troubles.sms;
+  expect(tally([...(await atOnce(send)), await send()])).toEqual({ok: 20, too_many_tries: 1});
+});
+
 test('a code is good for one person, purpose, card, purchase and tenure', async () => {
   const [me, other] = [await cardholder(), await cardholder()];
   const [secondCard] = openAccount(standIns.bank, me.holder, {openedOn: '2020-01-01'}).cards;

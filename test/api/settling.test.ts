@@ -7,7 +7,7 @@ import {sweepPayments} from '@saakh/server/payments/sweepPayments';
 import {SIGNATURE_HEADER, signWebhook, WEBHOOK_PATH} from '@saakh/server/ports/gateway';
 import {expect, test, vi} from 'vitest';
 
-import {anyUrl, atOnce, cardholder, deps, instanceWith, logged, ok, only, passTime, runJobs, sql, standIns} from './system';
+import {anyUrl, atOnce, cardholder, deps, holdNext, instanceWith, logged, ok, only, passTime, runJobs, sql, standIns} from './system';
 
 const paying = async () => {
   const me = await cardholder();
@@ -100,6 +100,20 @@ test('success never turns back', async () => {
   await standIns.settle(order.reference, 'success');
   for (const status of ['failed', 'pending', 'expired']) expect((await sendWebhook(anyUrl(), {...describeOrder(order), status})).status).toBe(200);
   expect(await stored()).toBe('success');
+});
+
+test.each(['failed', 'pending'])('a slow enquiry that heard "%s" cannot undo the success that overtook it', async status => {
+  const me = await cardholder();
+  standIns.troubles.gateway = only('createOrder', 'lose_reply');
+  await me.pay();
+  const {id: paymentId, reference} = (await me.summary()).openPayment;
+  moveOrder(standIns.orders[reference], status);
+  const slow = holdNext(standIns.ports.gateway, 'findOrder', {actsFirst: true});
+  const polling = ok(me.call('GET /payments/:paymentId', {paymentId}));
+  await slow.reached;
+  await standIns.settle(reference, 'success');
+  slow.release();
+  expect(await polling).toMatchObject({status: 'success'});
 });
 
 test('a failure that turns to success four days later is credited, with a newer payment open', async () => {
