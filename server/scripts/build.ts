@@ -11,7 +11,8 @@ const inServer = (path: string): string => join(import.meta.dirname, '..', path)
 
 await rm(inServer('dist'), {recursive: true, force: true});
 await build({
-  entryPoints: {main: inServer('src/main.ts'), jobs: inServer('src/jobs/thread.ts'), drawStatement: inServer('src/statements/pdf/drawStatement.ts')},
+  entryPoints: ['main', 'threads/requests', 'threads/jobs', 'statements/pdf/drawStatement'].map(name => inServer(`src/${name}.ts`)),
+  entryNames: '[name]',
   outdir: inServer('dist'),
   bundle: true,
   platform: 'node',

@@ -55,7 +55,7 @@ export const workerOptions = (deps: Deps): RunnerOptions => {
   };
 };
 
-/** A connection cut during a job's bookkeeping stops the runner if that is batched, and otherwise the whole process. */
+/** Jobs are fetched and signed off in batches. A connection cut during their bookkeeping then stops only the runner, and not the whole process. */
 const BATCHING = {worker: {localQueue: {size: JOBS_AT_ONCE, ttl: 30_000}, completeJobBatchDelay: 50, failJobBatchDelay: 50}};
 
 /** Runs jobs until told to stop, starting a new runner whenever one gives up. */

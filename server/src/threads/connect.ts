@@ -1,22 +1,18 @@
-import {join} from 'node:path';
-
 import type {DestinationStream} from 'pino';
 
-import {httpConnector} from './connectors/http';
-import {shareLookups} from './connectors/shareLookups';
-import {smtpConnector} from './connectors/smtp';
-import {openDatabase} from './database/connection';
-import type {Deps} from './deps';
-import {createLog} from './operations/log';
-import {createMetrics} from './operations/metrics';
-import {cardSystemOperations} from './ports/cardSystem';
-import {gatewayOperations} from './ports/gateway';
-import {smsOperations} from './ports/sms';
-import type {ServerSettings} from './settings';
-import {createPrinter} from './statements/printer';
-
-/** A file of the build, by its path from the running bundle. */
-export const built = (path: string): string => join(import.meta.dirname, path);
+import {built} from './startThread';
+import {httpConnector} from '../connectors/http';
+import {shareLookups} from '../connectors/shareLookups';
+import {smtpConnector} from '../connectors/smtp';
+import {openDatabase} from '../database/connection';
+import type {Deps} from '../deps';
+import {createLog} from '../operations/log';
+import {createMetrics} from '../operations/metrics';
+import {cardSystemOperations} from '../ports/cardSystem';
+import {gatewayOperations} from '../ports/gateway';
+import {smsOperations} from '../ports/sms';
+import type {ServerSettings} from '../settings';
+import {createPrinter} from '../statements/printer';
 
 /** The real outside world, for one thread. */
 export const connect = (settings: ServerSettings, poolSize: number, logTo: DestinationStream): {deps: Deps; disconnect: () => Promise<unknown>} => {
