@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
+import type {Readable} from 'node:stream';
 
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
@@ -11,14 +12,17 @@ export type Message = {channel: 'sms' | 'mail'; to: string; subject?: string; te
 export const startMailServer = async (
   troubles: Troubles,
   receive: (message: Omit<Message, 'at'>) => void,
+  readsMail: boolean,
 ): Promise<{url: string; close: () => Promise<void>}> => {
+  const read = (stream: Readable): Promise<{subject?: string; text?: string}> =>
+    readsMail ? simpleParser(stream, {skipTextToHtml: true}) : stream.toArray().then(() => ({}));
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onMailFrom: (_address, _session, done) => done(troubles.mail && Object.assign(new Error('Try later'), {responseCode: 451})),
     onData: (stream, {envelope}, done) =>
-      simpleParser(stream, {skipTextToHtml: true}).then(({subject, text = ''}) => {
+      read(stream).then(({subject, text = ''}) => {
         for (const {address} of envelope.rcptTo) receive({channel: 'mail', to: address, subject, text});
         done();
       }, done),

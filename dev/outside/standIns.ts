@@ -40,9 +40,10 @@ export const sendWebhook = (apiUrl: string, order: GatewayOrder, secret: string 
   });
 };
 
-type Options = {world?: World; place?: Place; onMessage?: (message: Message) => void; opensPins?: boolean};
+/** Without `opensPost`, PINs are taken without being decrypted, and mail without being parsed. */
+type Options = {world?: World; place?: Place; onMessage?: (message: Message) => void; opensPost?: boolean};
 
-export const startStandIns = async ({world = newWorld(), place, onMessage, opensPins = true}: Options = {}): Promise<StandIns> => {
+export const startStandIns = async ({world = newWorld(), place, onMessage, opensPost = true}: Options = {}): Promise<StandIns> => {
   const troubles: Troubles = {};
   const receive = (arriving: Omit<Message, 'at'>): Record<string, never> => {
     const message = {...arriving, at: new Date().toISOString()};
@@ -52,7 +53,7 @@ export const startStandIns = async ({world = newWorld(), place, onMessage, opens
   };
   const gateway = standInGateway(world.orders, reference => `${standIns.url}/pay/${reference}`);
   const ports = {
-    cardSystem: withTroubles(troubles, 'cardSystem', cardSystemOperations, standInCardSystem(world.bank, opensPins)),
+    cardSystem: withTroubles(troubles, 'cardSystem', cardSystemOperations, standInCardSystem(world.bank, opensPost)),
     gateway: withTroubles(troubles, 'gateway', gatewayOperations, gateway),
     sms: withTroubles(troubles, 'sms', smsOperations, {send: async sms => receive({channel: 'sms', ...sms})}),
   };
@@ -64,7 +65,7 @@ export const startStandIns = async ({world = newWorld(), place, onMessage, opens
     .route('/card-system', httpFace(cardSystemOperations, ports.cardSystem, OUTSIDE_TOKEN))
     .route('/gateway', httpFace(gatewayOperations, ports.gateway, OUTSIDE_TOKEN))
     .route('/sms', httpFace(smsOperations, ports.sms, OUTSIDE_TOKEN));
-  const [web, mail] = await Promise.all([serve(() => app, place), startMailServer(troubles, receive)]);
+  const [web, mail] = await Promise.all([serve(() => app, place), startMailServer(troubles, receive, opensPost)]);
 
   const close = async (): Promise<void> => void (await Promise.all([web.close(), mail.close()]));
   const standIns: StandIns = {...world, ports, troubles, settle, close, url: web.url, smtpUrl: mail.url, announce: async () => undefined};
